@@ -1,0 +1,67 @@
+from collections.abc import Mapping
+from datetime import datetime
+from typing import Any
+from uuid import UUID, uuid4
+
+from pydantic.alias_generators import to_camel
+from pydantic_core import to_jsonable_python
+from sqlalchemy import ForeignKey, Identity, Index
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Mapped, mapped_column
+
+from nyas.core.database import Base
+
+
+class AuditEntry(Base):
+    __tablename__ = "audit_entries"
+    __table_args__ = (
+        Index(None, "at", "entry_number"),
+        Index(None, "entity", "at", "entry_number"),
+        Index(None, "entity_id", "at", "entry_number"),
+        Index(None, "actor_id", "at", "entry_number"),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    entry_number: Mapped[int] = mapped_column(Identity())
+    at: Mapped[datetime]
+    # Null for a change made from the server's command line.
+    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    entity: Mapped[str]
+    entity_id: Mapped[UUID]
+    # What people called the record at the time, such as a user's name.
+    entity_label: Mapped[str]
+    action: Mapped[str]
+    old_values: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    new_values: Mapped[dict[str, Any]] = mapped_column(JSONB)
+
+
+def add_audit_entry(
+    session: AsyncSession,
+    *,
+    actor_id: UUID | None,
+    now: datetime,
+    entity: str,
+    entity_id: UUID,
+    entity_label: str,
+    action: str,
+    old_values: Mapping[str, object] | None = None,
+    new_values: Mapping[str, object] | None = None,
+) -> None:
+    """Record a change. `entity` is a noun such as "donation"; `action` is such as "voided"."""
+    session.add(
+        AuditEntry(
+            at=now,
+            actor_id=actor_id,
+            entity=entity,
+            entity_id=entity_id,
+            entity_label=entity_label,
+            action=action,
+            old_values=_serialize_values(old_values or {}),
+            new_values=_serialize_values(new_values or {}),
+        )
+    )
+
+
+def _serialize_values(values: Mapping[str, object]) -> dict[str, Any]:
+    return {to_camel(name): to_jsonable_python(value) for name, value in values.items()}

@@ -1,0 +1,75 @@
+"""Keyset paging. A cursor holds the sort key of the previous page's last row."""
+
+import base64
+from collections.abc import Sequence
+from typing import Any, Generic
+
+from pydantic import Field, TypeAdapter
+from pydantic_core import from_json, to_json
+from sqlalchemy import literal, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import QueryableAttribute
+
+from nyas.core.database import AnySelect, SchemaT
+from nyas.core.errors import InvalidInputError
+from nyas.core.schemas import ApiModel
+
+SortKey = Sequence[QueryableAttribute[Any]]
+
+
+class PageQuery(ApiModel):
+    limit: int = Field(default=50, ge=1, le=5000)
+    cursor: str | None = Field(default=None, max_length=2000)
+
+
+class Page(ApiModel, Generic[SchemaT]):
+    items: list[SchemaT]
+    next_cursor: str | None
+
+
+async def fetch_page(
+    session: AsyncSession,
+    statement: AnySelect,
+    schema: type[SchemaT],
+    *,
+    query: PageQuery,
+    sort_key: SortKey,
+    descending: bool,
+) -> Page[SchemaT]:
+    """Run `statement` for one page. The columns of `sort_key` are not null and jointly unique."""
+    field_names = list(statement.selected_columns.keys())
+    if query.cursor is not None:
+        key, last_key = tuple_(*sort_key), tuple_(*_decode_cursor(query.cursor, sort_key))
+        statement = statement.where(key < last_key if descending else key > last_key)
+    statement = (
+        statement.add_columns(*(column.label(None) for column in sort_key))
+        .order_by(*(column.desc() if descending else column for column in sort_key))
+        .limit(query.limit + 1)
+    )
+    rows = (await session.execute(statement)).all()
+
+    page_rows = rows[: query.limit]
+    has_next_page = len(rows) > query.limit
+    return Page(
+        items=[
+            schema.model_validate(dict(zip(field_names, row, strict=False))) for row in page_rows
+        ],
+        next_cursor=_encode_cursor(page_rows[-1][len(field_names) :]) if has_next_page else None,
+    )
+
+
+def _encode_cursor(values: Sequence[object]) -> str:
+    return base64.urlsafe_b64encode(to_json(tuple(values))).decode()
+
+
+def _decode_cursor(cursor: str, sort_key: SortKey) -> list[Any]:
+    try:
+        values = from_json(base64.urlsafe_b64decode(cursor))
+        return [
+            literal(TypeAdapter(column.type.python_type).validate_python(value), column.type)
+            for column, value in zip(sort_key, values, strict=True)
+        ]
+    except (ValueError, TypeError) as error:
+        raise InvalidInputError(
+            "cursor is not a nextCursor of this list", fields={"cursor": "invalid_cursor"}
+        ) from error

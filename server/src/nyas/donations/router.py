@@ -1,0 +1,56 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query, Response
+
+from nyas.auth.dependencies import DonationsActor
+from nyas.core.context import Now, Transaction
+from nyas.core.idempotency import claim_create, describe_create
+from nyas.donations import ledger, service
+from nyas.donations.schemas import (
+    DonationCreate,
+    DonationPage,
+    DonationQuery,
+    DonationRead,
+    DonationUpdate,
+    DonationVoid,
+)
+
+router = APIRouter(prefix="/donations", tags=["donations"])
+
+
+@router.get("")
+async def list_donations(
+    query: Annotated[DonationQuery, Query()], _: DonationsActor, session: Transaction
+) -> DonationPage:
+    return await ledger.list_donations(session, query)
+
+
+@router.post("", **describe_create(DonationRead))
+async def create_donation(
+    body: DonationCreate, response: Response, actor: DonationsActor, session: Transaction, now: Now
+) -> DonationRead:
+    if await claim_create(session, body, response):
+        await service.create_donation(session, body=body, actor=actor, now=now)
+    return await ledger.get_donation(session, body.id)
+
+
+@router.get("/{id}")
+async def get_donation(id: UUID, _: DonationsActor, session: Transaction) -> DonationRead:
+    return await ledger.get_donation(session, id)
+
+
+@router.patch("/{id}")
+async def update_donation(
+    id: UUID, body: DonationUpdate, actor: DonationsActor, session: Transaction, now: Now
+) -> DonationRead:
+    await service.update_donation(session, donation_id=id, body=body, actor=actor, now=now)
+    return await ledger.get_donation(session, id)
+
+
+@router.post("/{id}/void")
+async def void_donation(
+    id: UUID, body: DonationVoid, actor: DonationsActor, session: Transaction, now: Now
+) -> DonationRead:
+    await service.void_donation(session, donation_id=id, reason=body.reason, actor=actor, now=now)
+    return await ledger.get_donation(session, id)

@@ -1,0 +1,5 @@
+from nyas.core.errors import DomainError
+
+
+class DonorTaxIdConflictError(DomainError):
+    code = "donor_tax_id_conflict"

@@ -1,0 +1,111 @@
+"""Decides which donor a donation's donor details describe."""
+
+from dataclasses import asdict, dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from nyas.core.audit import add_audit_entry
+from nyas.core.database import acquire_lock, apply_changes
+from nyas.core.errors import InvalidInputError
+from nyas.donors.errors import DonorTaxIdConflictError
+from nyas.donors.models import Donor, TaxIdType
+
+
+@dataclass(frozen=True)
+class DonorDetails:
+    name: str
+    email: str | None = None
+    phone: str | None = None
+    address: str | None = None
+    tax_id: str | None = None
+    tax_id_type: TaxIdType | None = None
+    is_foreign_source: bool = False
+
+
+def is_same_donor(donor: Donor | DonorDetails, details: DonorDetails) -> bool:
+    """Match on the tax id, else on the name with an e-mail, phone or address. Never on a name."""
+    if donor.tax_id and details.tax_id:
+        return donor.tax_id == details.tax_id
+    if donor.name.lower() != details.name.lower():
+        return False
+    contacts = [
+        (donor.email, details.email),
+        (donor.phone, details.phone),
+        (_fold_address(donor.address), _fold_address(details.address)),
+    ]
+    return any(known and known == given for known, given in contacts)
+
+
+def get_missing_details(donor: Donor | DonorDetails, details: DonorDetails) -> dict[str, object]:
+    """Return the values of `details` that `donor` lacks. Matching overwrites nothing."""
+    return {
+        name: value for name, value in asdict(details).items() if value and not getattr(donor, name)
+    }
+
+
+async def resolve_donor(
+    session: AsyncSession,
+    *,
+    donor_id: UUID | None,
+    details: DonorDetails,
+    actor_id: UUID,
+    now: datetime,
+) -> Donor:
+    """Return the donor `donor_id`, else the one that matches `details`, else a new one, locked."""
+    if donor_id is not None:
+        donor: Donor | None = await _lock_chosen_donor(session, donor_id, details)
+    else:
+        donor = await _lock_matching_donor(session, details)
+    if donor is None:
+        donor = Donor(created_at=now, **asdict(details))
+        session.add(donor)
+        await session.flush()
+    elif missing_details := get_missing_details(donor, details):
+        add_audit_entry(
+            session,
+            actor_id=actor_id,
+            now=now,
+            entity="donor",
+            entity_id=donor.id,
+            entity_label=donor.name,
+            action="updated",
+            old_values=apply_changes(donor, missing_details),
+            new_values=missing_details,
+        )
+    return donor
+
+
+async def _lock_chosen_donor(session: AsyncSession, donor_id: UUID, details: DonorDetails) -> Donor:
+    donor = await session.get(Donor, donor_id, with_for_update={"key_share": True})
+    if donor is None:
+        raise InvalidInputError(f"No donor has id {donor_id}", fields={"donorId": "not_found"})
+    if details.tax_id in (None, donor.tax_id):
+        return donor
+    if donor.tax_id or await session.scalar(select(Donor.id).where(Donor.tax_id == details.tax_id)):
+        raise DonorTaxIdConflictError(f"donorTaxId does not belong to donorId {donor_id}")
+    return donor
+
+
+async def _lock_matching_donor(session: AsyncSession, details: DonorDetails) -> Donor | None:
+    if not (details.tax_id or details.email or details.phone or details.address):
+        return None
+    # The advisory locks stop two simultaneous first donations from creating the donor twice.
+    await acquire_lock(session, f"donor-name:{details.name.lower()}")
+    select_locked = select(Donor).with_for_update(key_share=True)
+    if details.tax_id:
+        await acquire_lock(session, f"donor-tax-id:{details.tax_id}")
+        if donor := await session.scalar(select_locked.where(Donor.tax_id == details.tax_id)):
+            return donor
+    same_name_donors = await session.scalars(
+        select_locked.where(func.lower(Donor.name) == func.lower(details.name)).order_by(
+            Donor.created_at, Donor.id
+        )
+    )
+    return next((donor for donor in same_name_donors if is_same_donor(donor, details)), None)
+
+
+def _fold_address(address: str | None) -> str | None:
+    return address and " ".join(address.lower().replace(",", " ").split())

@@ -1,0 +1,47 @@
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, func
+from sqlalchemy.orm import Mapped, mapped_column
+
+from nyas.core.database import Base, Record
+from nyas.core.search import build_search_index
+
+
+class TaxIdType(StrEnum):
+    PAN = "pan"
+    PASSPORT = "passport"
+    VOTER_ID = "voter_id"
+    DRIVING_LICENCE = "driving_licence"
+    FOREIGN_TAX_NUMBER = "foreign_tax_number"
+
+
+class Donor(Record):
+    __tablename__ = "donors"
+    __table_args__ = (
+        CheckConstraint("(tax_id IS NULL) = (tax_id_type IS NULL)", name="tax_id_has_type"),
+        build_search_index("donors", "name", "email", "phone", "tax_id"),
+    )
+
+    name: Mapped[str]
+    email: Mapped[str | None]
+    phone: Mapped[str | None]
+    address: Mapped[str | None]
+    tax_id: Mapped[str | None] = mapped_column(unique=True)
+    tax_id_type: Mapped[TaxIdType | None]
+    is_foreign_source: Mapped[bool] = mapped_column(default=False)
+
+
+Index("ix_donors_lower_name", func.lower(Donor.name), Donor.id)
+
+
+class DonorTotal(Base):
+    """Written only by the `update_donation_totals` trigger."""
+
+    __tablename__ = "donor_totals"
+
+    donor_id: Mapped[UUID] = mapped_column(
+        ForeignKey("donors.id", ondelete="CASCADE"), primary_key=True
+    )
+    donation_count: Mapped[int]
+    total_amount: Mapped[int]

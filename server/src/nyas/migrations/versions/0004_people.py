@@ -1,0 +1,7 @@
+"""Create the tables of people."""
+
+revision = "0004"
+down_revision = "0003"
+
+
+def upgrade() -> None: ...

@@ -1,0 +1,7 @@
+"""Create the tables of events."""
+
+revision = "0005"
+down_revision = "0004"
+
+
+def upgrade() -> None: ...

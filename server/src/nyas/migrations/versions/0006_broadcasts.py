@@ -1,0 +1,7 @@
+"""Create the tables of broadcasts."""
+
+revision = "0006"
+down_revision = "0005"
+
+
+def upgrade() -> None: ...

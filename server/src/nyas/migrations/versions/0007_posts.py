@@ -1,0 +1,7 @@
+"""Create the tables of posts."""
+
+revision = "0007"
+down_revision = "0006"
+
+
+def upgrade() -> None: ...

@@ -1,0 +1,7 @@
+"""Create the tables of gallery."""
+
+revision = "0008"
+down_revision = "0007"
+
+
+def upgrade() -> None: ...

@@ -1,0 +1,7 @@
+"""Create the tables of showcase."""
+
+revision = "0009"
+down_revision = "0008"
+
+
+def upgrade() -> None: ...

@@ -1,0 +1,7 @@
+"""Create the tables of operations."""
+
+revision = "0011"
+down_revision = "0010"
+
+
+def upgrade() -> None: ...

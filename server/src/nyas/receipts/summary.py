@@ -1,0 +1,5 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
+
+async def get_trust_name(session: AsyncSession) -> str | None:
+    return None

@@ -1,0 +1,13 @@
+from tests.permission_tables.roles import ADMIN
+
+ROUTES = {
+    "GET /campaigns": ADMIN,
+    "POST /campaigns": ADMIN,
+    "GET /campaigns/{id}": ADMIN,
+    "PATCH /campaigns/{id}": ADMIN,
+    "GET /donations": ADMIN,
+    "POST /donations": ADMIN,
+    "GET /donations/{id}": ADMIN,
+    "PATCH /donations/{id}": ADMIN,
+    "POST /donations/{id}/void": ADMIN,
+}

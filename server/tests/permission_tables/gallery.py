@@ -1,0 +1,5 @@
+from tests.permission_tables.roles import STAFF
+
+ROUTES = {
+    "GET /media/{fileKey}": STAFF,
+}
