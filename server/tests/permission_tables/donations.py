@@ -10,4 +10,11 @@ ROUTES = {
     "GET /donations/{id}": ADMIN,
     "PATCH /donations/{id}": ADMIN,
     "POST /donations/{id}/void": ADMIN,
+    "POST /donations/{id}/receipt": ADMIN,
+    "GET /donors": ADMIN,
+    "GET /donors/{id}": ADMIN,
+    "PATCH /donors/{id}": ADMIN,
+    "GET /settings/receipt": ADMIN,
+    "PATCH /settings/receipt": ADMIN,
+    "POST /settings/receipt/confirm-sequence": ADMIN,
 }

@@ -15,3 +15,11 @@ class DonationVoidedError(DomainError):
 
 class CampaignClosedError(DomainError):
     code = "campaign_closed"
+
+
+class DonationBoxHasNoReceiptError(DomainError):
+    code = "donation_box_has_no_receipt"
+
+
+class DonationHasPaperReceiptError(DomainError):
+    code = "donation_has_paper_receipt"

@@ -4,9 +4,9 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 
 from nyas.auth.dependencies import DonationsActor
-from nyas.core.context import Now, Transaction
+from nyas.core.context import Context, Now, Transaction
 from nyas.core.idempotency import claim_create, describe_create
-from nyas.donations import ledger, service
+from nyas.donations import ledger, receipts, service
 from nyas.donations.schemas import (
     DonationCreate,
     DonationPage,
@@ -50,7 +50,24 @@ async def update_donation(
 
 @router.post("/{id}/void")
 async def void_donation(
-    id: UUID, body: DonationVoid, actor: DonationsActor, session: Transaction, now: Now
+    id: UUID,
+    body: DonationVoid,
+    actor: DonationsActor,
+    session: Transaction,
+    context: Context,
+    now: Now,
 ) -> DonationRead:
-    await service.void_donation(session, donation_id=id, reason=body.reason, actor=actor, now=now)
+    await service.void_donation(
+        session, storage=context.storage, donation_id=id, reason=body.reason, actor=actor, now=now
+    )
+    return await ledger.get_donation(session, id)
+
+
+@router.post("/{id}/receipt")
+async def generate_receipt(
+    id: UUID, actor: DonationsActor, session: Transaction, context: Context, now: Now
+) -> DonationRead:
+    await receipts.generate_receipt(
+        session, storage=context.storage, donation_id=id, actor=actor, now=now
+    )
     return await ledger.get_donation(session, id)

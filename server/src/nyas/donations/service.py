@@ -13,6 +13,7 @@ from nyas.core.database import apply_changes, get_record
 from nyas.core.errors import InvalidInputError
 from nyas.core.live_events import publish_event
 from nyas.core.permissions import Actor, Permission
+from nyas.core.storage import FileStorage
 from nyas.donations.errors import (
     CampaignClosedError,
     CashLimitExceededError,
@@ -23,6 +24,7 @@ from nyas.donations.models import Donation, PaymentMethod
 from nyas.donations.schemas import DonationCreate, DonationUpdate, DonorFields
 from nyas.donors.matching import resolve_donor
 from nyas.donors.models import Donor
+from nyas.receipts.issuing import stamp_receipt_void
 
 DONOR_FIELDS = set(DonorFields.model_fields)
 NON_COLUMN_FIELDS = DONOR_FIELDS | {"id", "currency", "cash_limit_acknowledged"}
@@ -82,9 +84,24 @@ async def update_donation(
 
 
 async def void_donation(
-    session: AsyncSession, *, donation_id: UUID, reason: str, actor: Actor, now: datetime
+    session: AsyncSession,
+    *,
+    storage: FileStorage,
+    donation_id: UUID,
+    reason: str,
+    actor: Actor,
+    now: datetime,
 ) -> Donation:
     donation = await lock_unvoided_donation(session, donation_id)
+    if donation.receipt_file_key is not None:
+        await stamp_receipt_void(
+            session,
+            storage=storage,
+            donation_id=donation_id,
+            file_key=donation.receipt_file_key,
+            reason=reason,
+            now=now,
+        )
     changes = {"voided": True, "void_reason": reason}
     old_values = apply_changes(donation, changes)
     donation.voided_at = now

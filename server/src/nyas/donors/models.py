@@ -1,8 +1,8 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, func
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, func
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from nyas.core.database import Base, Record
 from nyas.core.search import build_search_index
@@ -23,7 +23,8 @@ class Donor(Record):
         build_search_index("donors", "name", "email", "phone", "tax_id"),
     )
 
-    name: Mapped[str]
+    name: Mapped[str] = mapped_column()
+    lower_name: Mapped[str] = column_property(func.lower(name, type_=Text), deferred=True)
     email: Mapped[str | None]
     phone: Mapped[str | None]
     address: Mapped[str | None]

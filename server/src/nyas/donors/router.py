@@ -1,3 +1,32 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-router = APIRouter(tags=["donors"])
+from fastapi import APIRouter, Query
+
+from nyas.auth.dependencies import DonationsActor
+from nyas.core.context import Now, Transaction
+from nyas.core.pagination import Page
+from nyas.donors import service
+from nyas.donors.schemas import DonorQuery, DonorRead, DonorUpdate
+
+router = APIRouter(prefix="/donors", tags=["donors"])
+
+
+@router.get("")
+async def list_donors(
+    query: Annotated[DonorQuery, Query()], _: DonationsActor, session: Transaction
+) -> Page[DonorRead]:
+    return await service.list_donors(session, query)
+
+
+@router.get("/{id}")
+async def get_donor(id: UUID, _: DonationsActor, session: Transaction) -> DonorRead:
+    return await service.get_donor(session, id)
+
+
+@router.patch("/{id}")
+async def update_donor(
+    id: UUID, body: DonorUpdate, actor: DonationsActor, session: Transaction, now: Now
+) -> DonorRead:
+    await service.update_donor(session, donor_id=id, body=body, actor=actor, now=now)
+    return await service.get_donor(session, id)

@@ -1,0 +1,53 @@
+"""Gives donations their receipts. Locks are taken in the order donation, receipt settings."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from nyas.campaigns.models import Campaign
+from nyas.core.database import get_record
+from nyas.core.permissions import Actor
+from nyas.core.storage import FileStorage
+from nyas.donations.document_rows import build_donation_rows, build_donor_rows
+from nyas.donations.errors import DonationBoxHasNoReceiptError, DonationHasPaperReceiptError
+from nyas.donations.models import PaymentMethod
+from nyas.donations.service import lock_unvoided_donation, record_change
+from nyas.donors.models import Donor
+from nyas.receipts.issuing import ReceiptSubject, issue_receipt
+
+
+async def generate_receipt(
+    session: AsyncSession, *, storage: FileStorage, donation_id: UUID, actor: Actor, now: datetime
+) -> None:
+    """Issue the donation's receipt, unless it has one already."""
+    donation = await lock_unvoided_donation(session, donation_id)
+    if donation.receipt_no is not None:
+        return
+    if donation.donor_id is None:
+        raise DonationBoxHasNoReceiptError(f"Donation {donation_id} is a donation-box collection")
+    if donation.paper_receipt_no is not None:
+        raise DonationHasPaperReceiptError(
+            f"Donation {donation_id} has paperReceiptNo {donation.paper_receipt_no}"
+        )
+    donor = await get_record(session, Donor, donation.donor_id)
+    campaign = await session.get(Campaign, donation.campaign_id) if donation.campaign_id else None
+    subject = ReceiptSubject(
+        donation_id=donation.id,
+        date=donation.date,
+        amount=donation.amount,
+        is_cash=donation.method == PaymentMethod.CASH,
+        donor_name=donor.name,
+        details=[
+            *build_donor_rows(donor),
+            *build_donation_rows(donation, campaign.title if campaign else None),
+        ],
+    )
+    receipt = await issue_receipt(session, storage=storage, subject=subject, now=now)
+    donation.receipt_no = receipt.receipt_no
+    donation.receipt_file_key = receipt.file_key
+    donation.receipt_issued_at = now
+    new_values: dict[str, object] = {"receipt_no": receipt.receipt_no}
+    await record_change(
+        session, donation, "receipt_issued", actor=actor, now=now, new_values=new_values
+    )
