@@ -17,6 +17,7 @@ from nyas.live.router import router as live_router
 from nyas.media.router import router as media_router
 from nyas.posts.router import router as posts_router
 from nyas.public.events import router as public_events_router
+from nyas.public.gallery import router as public_gallery_router
 from nyas.public.posts import router as public_posts_router
 from nyas.public.queues import router as public_queues_router
 from nyas.public.showcase import router as public_showcase_router
@@ -58,5 +59,6 @@ ROUTERS = (
     public_queues_router,
     public_events_router,
     public_posts_router,
+    public_gallery_router,
     public_showcase_router,
 )

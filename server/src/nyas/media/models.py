@@ -21,6 +21,8 @@ class MediaFile(Base):
     height: Mapped[int | None]
     # Null for a document that the server generated, which is never cached or attached elsewhere.
     uploaded_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # Null while a record uses the file. The cleanup job sets it once none does.
+    unused_since: Mapped[datetime | None]
 
 
 class MediaReference(Base):
@@ -31,3 +33,5 @@ class MediaReference(Base):
     file_key: Mapped[str] = mapped_column(ForeignKey("media_files.key"), primary_key=True)
     owner_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
     permission: Mapped[Permission]
+    # From this instant anyone may download the file. Null while the record is not published.
+    public_from: Mapped[datetime | None]

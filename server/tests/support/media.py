@@ -1,0 +1,26 @@
+import io
+
+from PIL import Image
+
+from tests.support.api import get_json
+
+PDF_CONTENT = b"%PDF-1.4\n1 0 obj <</Type/Catalog>> endobj\ntrailer <</Root 1 0 R>>\n%%EOF\n"
+
+
+def encode_image(image=None, image_format="JPEG", **options):
+    buffer = io.BytesIO()
+    (image or Image.new("RGB", (60, 40), "orange")).save(buffer, image_format, **options)
+    return buffer.getvalue()
+
+
+async def post_file(client, content, name="photo.jpg", mime="image/jpeg"):
+    return await client.post("/media", files={"file": (name, content, mime)})
+
+
+async def upload_image(client):
+    """Upload a 60 x 40 JPEG and return its file key."""
+    return get_json(await post_file(client, encode_image()))["fileKey"]
+
+
+async def upload_pdf(client):
+    return get_json(await post_file(client, PDF_CONTENT, "scan.pdf", "application/pdf"))["fileKey"]
