@@ -1,15 +1,23 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import Computed, ForeignKey, Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from nyas.core.database import Base, Record
 from nyas.core.permissions import Role
+from nyas.core.search import build_search_index
 
 
 class User(Record):
     __tablename__ = "users"
+    __table_args__ = (
+        Index(None, "sort_name", "id"),
+        Index(None, "role", "sort_name", "id"),
+        Index(None, "active", "sort_name", "id"),
+        Index(None, "role", "active"),
+        build_search_index("users", "name", "email", "phone"),
+    )
 
     email: Mapped[str] = mapped_column(unique=True)
     # Empty until the user, or a Super Admin, gives one.
@@ -18,6 +26,12 @@ class User(Record):
     role: Mapped[Role]
     active: Mapped[bool] = mapped_column(default=True)
     last_seen_at: Mapped[datetime | None]
+    sort_name: Mapped[str] = mapped_column(
+        Computed("lower(COALESCE(NULLIF(name, ''), email))", persisted=True)
+    )
+
+
+USER_DISPLAY_NAME = func.coalesce(func.nullif(User.name, ""), User.email)
 
 
 class UserSession(Record):

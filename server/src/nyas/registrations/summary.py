@@ -1,5 +1,9 @@
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
+
+from nyas.registrations.models import Registration, RegistrationStatus
 
 
 async def count_new_registrations(session: AsyncSession) -> int:
-    return 0
+    statement = select(func.count()).where(Registration.status == RegistrationStatus.NEW)
+    return (await session.execute(statement)).scalar_one()

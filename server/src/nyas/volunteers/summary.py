@@ -1,5 +1,9 @@
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
+
+from nyas.volunteers.models import Volunteer, VolunteerStatus
 
 
 async def count_pending_volunteers(session: AsyncSession) -> int:
-    return 0
+    statement = select(func.count()).where(Volunteer.status == VolunteerStatus.PENDING)
+    return (await session.execute(statement)).scalar_one()

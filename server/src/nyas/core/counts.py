@@ -1,0 +1,17 @@
+from enum import StrEnum
+from typing import TypeVar
+
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import QueryableAttribute
+
+EnumT = TypeVar("EnumT", bound=StrEnum)
+
+
+async def count_by_value(
+    session: AsyncSession, column: QueryableAttribute[EnumT], *conditions: ColumnElement[bool]
+) -> dict[str, int]:
+    """Count the matching rows for each value of the enum `column`, with 0 for an unused value."""
+    rows = await session.execute(select(column, func.count()).where(*conditions).group_by(column))
+    zero_counts = dict.fromkeys(column.type.python_type, 0)
+    return zero_counts | dict(rows.all())

@@ -1,0 +1,59 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from nyas.core.contact_search import ContactSearch
+from nyas.core.fields import Name, Phone
+from nyas.core.pagination import PageQuery
+from nyas.core.schemas import ApiModel, CreateBody
+from nyas.registrations.models import Programme, RegistrationStatus
+
+
+class RegistrationCreate(CreateBody):
+    programme: Programme
+    session_label: Name
+    name: Name
+    phone: Phone
+    age: Annotated[int, Field(strict=True, ge=0, le=120)] | None = None
+
+
+class RegistrationFilter(ApiModel):
+    search: ContactSearch | None = Field(default=None, description="Name or phone.")
+    programme: Programme | None = None
+    session_label: Name | None = None
+
+
+class RegistrationQuery(RegistrationFilter, PageQuery):
+    status: RegistrationStatus | None = None
+
+
+class RegistrationRead(ApiModel):
+    id: UUID
+    programme: Programme
+    session_label: str
+    name: str
+    phone: str
+    age: int | None
+    status: RegistrationStatus
+    created_at: datetime
+
+
+class RegistrationCounts(ApiModel):
+    new: int
+    confirmed: int
+    waitlisted: int
+    cancelled: int
+
+
+class ProgrammeSessionRead(ApiModel):
+    programme: Programme
+    session_label: str
+    registration_count: int
+
+
+class ProgrammeSessionList(ApiModel):
+    items: list[ProgrammeSessionRead] = Field(
+        description="The 200 sessions that most recently had a registration, latest first."
+    )
