@@ -1,5 +1,6 @@
 """Periodic jobs. Every process runs them, so each job is safe to run concurrently."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -12,6 +13,7 @@ from nyas.core.context import AppContext
 from nyas.core.rate_limits import delete_expired_counters
 from nyas.media.cleanup import delete_unused_uploads
 
+MINUTELY_JOB_ID = "minutely"
 MINUTELY_JOBS = (send_due_broadcasts,)
 HOURLY_JOBS = (
     delete_expired_challenges,
@@ -22,15 +24,24 @@ HOURLY_JOBS = (
 
 
 @asynccontextmanager
-async def start_scheduler(context: AppContext) -> AsyncIterator[None]:
+async def start_scheduler(context: AppContext) -> AsyncIterator[AsyncIOScheduler]:
+    minutely_lock = asyncio.Lock()
+
+    async def run_minutely_jobs() -> None:
+        async with minutely_lock:
+            for minutely_job in MINUTELY_JOBS:
+                await minutely_job(context)
+
     # APScheduler skips a run that starts more than 1 s late unless the grace time is lifted.
     scheduler = AsyncIOScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
-    for minutely_job in MINUTELY_JOBS:
-        scheduler.add_job(minutely_job, "cron", args=[context], second=0)
+    scheduler.add_job(run_minutely_jobs, "cron", id=MINUTELY_JOB_ID, second=0)
     for hourly_job in HOURLY_JOBS:
         scheduler.add_job(hourly_job, "cron", args=[context], minute=0)
     scheduler.start()
     try:
-        yield
+        yield scheduler
     finally:
-        scheduler.shutdown(wait=False)
+        # Shutdown cancels running jobs, and a send that is cancelled midway would be repeated.
+        scheduler.pause()
+        async with minutely_lock:
+            scheduler.shutdown(wait=False)
