@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Identity, Index, case, func
+from sqlalchemy import CheckConstraint, DateTime, ForeignKey, Identity, Index, case, func
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from nyas.core.database import Base, Record
@@ -80,7 +80,7 @@ class Broadcast(Record):
         case({"failed": 0, "scheduled": 1, "paused": 2}, value=state, else_=3), deferred=True
     )
     sort_time: Mapped[datetime] = column_property(
-        func.coalesce(next_run_at, send_at), deferred=True
+        func.coalesce(next_run_at, send_at, type_=DateTime(timezone=True)), deferred=True
     )
 
     def set_next_run(self, next_run_at: datetime | None) -> None:

@@ -1,7 +1,14 @@
 from datetime import UTC, datetime, timedelta
 
 from nyas.broadcasts.models import BroadcastRepeat
-from nyas.core.recurrence import Recurrence
+from nyas.core.recurrence import Frequency, Recurrence
+
+FREQUENCIES: dict[BroadcastRepeat, Frequency] = {
+    BroadcastRepeat.DAILY: "daily",
+    BroadcastRepeat.ALTERNATE: "alternate",
+    BroadcastRepeat.WEEKLY: "weekly",
+    BroadcastRepeat.MONTHLY: "monthly",
+}
 
 
 def list_runs(
@@ -11,7 +18,7 @@ def list_runs(
     if repeat is BroadcastRepeat.NONE:
         return [send_at.astimezone(UTC)] if send_at > after else []
     recurrence = Recurrence(
-        starts_at=send_at, frequency=repeat.value, time_zone=after.tzinfo or UTC
+        starts_at=send_at, frequency=FREQUENCIES[repeat], time_zone=after.tzinfo or UTC
     )
     first_index = recurrence.find_index_at_or_after(after.astimezone(UTC) + timedelta.resolution)
     return [
