@@ -107,9 +107,7 @@ def upgrade() -> None:
         sa.Column(
             "sort_name",
             sa.Text(),
-            sa.Computed(
-                "lower(name)",
-            ),
+            sa.Computed("lower(name)", persisted=True),
             nullable=False,
         ),
         sa.Column("email", sa.Text(), nullable=True),
@@ -179,9 +177,7 @@ def upgrade() -> None:
         sa.Column(
             "sort_name",
             sa.Text(),
-            sa.Computed(
-                "lower(COALESCE(NULLIF(name, ''), email))",
-            ),
+            sa.Computed("lower(COALESCE(NULLIF(name, ''), email))", persisted=True),
             nullable=False,
         ),
     )
