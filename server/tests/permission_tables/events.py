@@ -1,1 +1,27 @@
-ROUTES = {}
+from tests.permission_tables.roles import ANYONE, EDITORS
+
+ROUTES = {
+    "GET /events": EDITORS,
+    "POST /events": EDITORS,
+    "GET /events/occurrences": EDITORS,
+    "GET /events/holidays": EDITORS,
+    "GET /events/{id}": EDITORS,
+    "PATCH /events/{id}": EDITORS,
+    "DELETE /events/{id}": EDITORS,
+    "POST /events/{id}/cancel": EDITORS,
+    "POST /events/{id}/restore": EDITORS,
+    "GET /events/{id}/affected-rsvps": EDITORS,
+    "GET /events/{id}/occurrences/{occurrenceDate}": EDITORS,
+    "PATCH /events/{id}/occurrences/{occurrenceDate}": EDITORS,
+    "POST /events/{id}/occurrences/{occurrenceDate}/cancel": EDITORS,
+    "POST /events/{id}/occurrences/{occurrenceDate}/restore": EDITORS,
+    "GET /rsvps": EDITORS,
+    "POST /rsvps": EDITORS,
+    "GET /rsvps/{id}": EDITORS,
+    "POST /rsvps/{id}/cancel": EDITORS,
+    "GET /public/events": ANYONE,
+    "GET /public/events/occurrences": ANYONE,
+    "GET /public/events/{id}": ANYONE,
+    "GET /public/events/{id}/occurrences/{occurrenceDate}": ANYONE,
+    "POST /public/rsvps": ANYONE,
+}
