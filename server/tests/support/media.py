@@ -1,7 +1,10 @@
 import io
+from uuid import uuid4
 
 from PIL import Image
 
+from nyas.core.permissions import Permission
+from nyas.media.service import store_document
 from tests.support.api import get_json
 
 PDF_CONTENT = b"%PDF-1.4\n1 0 obj <</Type/Catalog>> endobj\ntrailer <</Root 1 0 R>>\n%%EOF\n"
@@ -24,3 +27,16 @@ async def upload_image(client):
 
 async def upload_pdf(client):
     return get_json(await post_file(client, PDF_CONTENT, "scan.pdf", "application/pdf"))["fileKey"]
+
+
+async def store_receipt(context):
+    """Store a server-generated document of a donation and return its file key."""
+    async with context.begin_transaction() as session:
+        return await store_document(
+            session,
+            storage=context.storage,
+            content=PDF_CONTENT,
+            owner_id=uuid4(),
+            permission=Permission.DONATIONS,
+            now=context.get_now(),
+        )
