@@ -1,1 +1,25 @@
-ROUTES = {}
+from tests.permission_tables.roles import ADMIN, ANYONE, EDITORS, MODERATORS
+
+ROUTES = {
+    "GET /impact/counters": ADMIN,
+    "PATCH /impact/counters/{key}": ADMIN,
+    "GET /impact/bio": EDITORS,
+    "PATCH /impact/bio": EDITORS,
+    "GET /impact/trustees": EDITORS,
+    "POST /impact/trustees": EDITORS,
+    "GET /impact/trustees/{id}": EDITORS,
+    "PATCH /impact/trustees/{id}": EDITORS,
+    "POST /impact/trustees/{id}/move": EDITORS,
+    "DELETE /impact/trustees/{id}": EDITORS,
+    "GET /impact/testimonials": MODERATORS,
+    "GET /impact/testimonials/counts": MODERATORS,
+    "POST /impact/testimonials": MODERATORS,
+    "POST /impact/testimonials/{id}/approve": MODERATORS,
+    "POST /impact/testimonials/{id}/reject": MODERATORS,
+    "POST /impact/testimonials/{id}/reopen": MODERATORS,
+    "GET /public/impact": ANYONE,
+    "GET /public/impact/bio": ANYONE,
+    "GET /public/impact/trustees": ANYONE,
+    "GET /public/impact/testimonials": ANYONE,
+    "POST /public/testimonials": ANYONE,
+}

@@ -5,7 +5,7 @@ from sqlalchemy import ScalarSelect, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
-from nyas.auth.models import User
+from nyas.auth.models import USER_DISPLAY_NAME, User
 from nyas.broadcasts.models import PENDING_STATES, Broadcast, BroadcastLog, Topic
 from nyas.broadcasts.schemas import (
     BroadcastLogQuery,
@@ -34,7 +34,7 @@ SELECT_BROADCASTS = (
         topic_label=func.coalesce(Topic.label, Broadcast.topic),
         last_result=_select_latest_log_value(BroadcastLog.result),
         last_error_code=_select_latest_log_value(BroadcastLog.error_code),
-        created_by_name=User.name,
+        created_by_name=USER_DISPLAY_NAME,
     )
     .join(User, User.id == Broadcast.created_by)
     .outerjoin(Topic, Topic.key == Broadcast.topic)
