@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from email.message import EmailMessage
-from typing import Protocol
+from typing import Protocol, runtime_checkable
 
 
 class Clock(Protocol):
@@ -20,6 +20,7 @@ class PushResult:
     provider_message_id: str
 
 
+@runtime_checkable
 class PushSender(Protocol):
     async def send(self, topic: str, title: str, body: str, link: str | None) -> PushResult:
         """Hand one notification to the provider, or raise any exception."""

@@ -1,5 +1,6 @@
 import enum
-from collections.abc import Mapping
+from collections.abc import AsyncIterator, Mapping
+from contextlib import asynccontextmanager
 from datetime import datetime
 from typing import Any, ClassVar, TypeVar
 from uuid import UUID, uuid4
@@ -23,6 +24,13 @@ from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 from nyas.core.errors import DatabaseUnavailableError, NotFoundError
 
 CONNECT_TIMEOUT_SECONDS = 5
+CONNECTION_SETTINGS = {
+    "jit": "off",
+    # Releases the locks of a machine that vanished mid-transaction after a minute, not two hours.
+    "tcp_keepalives_idle": "30",
+    "tcp_keepalives_interval": "10",
+    "tcp_keepalives_count": "3",
+}
 
 
 class Base(DeclarativeBase):
@@ -63,7 +71,7 @@ AnySelect = Select[*tuple[Any, ...]]
 async def open_connection(database_url: str) -> asyncpg.Connection:
     try:
         return await asyncpg.connect(
-            database_url, timeout=CONNECT_TIMEOUT_SECONDS, server_settings={"jit": "off"}
+            database_url, timeout=CONNECT_TIMEOUT_SECONDS, server_settings=CONNECTION_SETTINGS
         )
     except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
         message = f"Cannot connect to DATABASE_URL: {type(error).__name__}"
@@ -80,6 +88,17 @@ def create_engine(database_url: str) -> AsyncEngine:
         pool_timeout=10,
         hide_parameters=True,
     )
+
+
+@asynccontextmanager
+async def begin_standalone_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
+    """Run one transaction for a command that has no `AppContext`."""
+    engine = create_engine(database_url)
+    try:
+        async with AsyncSession(engine) as session, session.begin():
+            yield session
+    finally:
+        await engine.dispose()
 
 
 async def acquire_lock(session: AsyncSession, name: str) -> None:

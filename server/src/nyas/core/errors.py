@@ -21,6 +21,10 @@ class DomainError(Exception):
         self.params = params
 
 
+class OperationError(Exception):
+    """A refusal of a `nyas` command, with a message for the server's operator."""
+
+
 class UnauthenticatedError(DomainError):
     code = "unauthenticated"
     status_code = 401

@@ -37,3 +37,14 @@ def _write_atomically(path: Path, content: bytes) -> None:
         temporary_path.replace(path)
     finally:
         temporary_path.unlink(missing_ok=True)
+    sync_directory(path.parent)
+    sync_directory(path.parent.parent)
+
+
+def sync_directory(directory: Path) -> None:
+    """Make the names in `directory` survive a power failure."""
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)

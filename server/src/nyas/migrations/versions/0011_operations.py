@@ -1,7 +1,0 @@
-"""Create the tables of operations."""
-
-revision = "0011"
-down_revision = "0010"
-
-
-def upgrade() -> None: ...
