@@ -12,6 +12,10 @@ from tests.support.operations import fetch_rows, read_tables
 # The first complete ledger, and each release's revision. Add one with every release.
 START_REVISIONS = ["0002", "0010"]
 TRIGGER_MAINTAINED_TABLES = {"daily_totals", "campaign_totals", "donor_totals"}
+SELECT_WRITABLE_COLUMNS = """
+    SELECT table_name, string_agg(quote_ident(column_name), ', ') FROM information_schema.columns
+    WHERE table_schema = 'public' AND is_generated = 'NEVER' GROUP BY table_name
+"""
 
 
 @pytest.fixture(scope="module")
@@ -23,13 +27,15 @@ async def demo_tables(tmp_path_factory):
 
 async def load_tables(database_url, tables):
     """Insert `tables` into the tables and columns that exist at the database's revision."""
-    names = (await read_tables(database_url)).keys() - TRIGGER_MAINTAINED_TABLES
-    for name in (table.name for table in Base.metadata.sorted_tables if table.name in names):
-        await fetch_rows(
-            database_url,
-            f"INSERT INTO {name} SELECT * FROM jsonb_populate_recordset(NULL::{name}, $1)",
-            json.dumps(tables[name]),
-        )
+    columns_by_table = dict(await fetch_rows(database_url, SELECT_WRITABLE_COLUMNS))
+    for name in (table.name for table in Base.metadata.sorted_tables):
+        if name not in TRIGGER_MAINTAINED_TABLES and (columns := columns_by_table.get(name)):
+            await fetch_rows(
+                database_url,
+                f"INSERT INTO {name} ({columns}) "
+                f"SELECT {columns} FROM jsonb_populate_recordset(NULL::{name}, $1)",
+                json.dumps(tables[name]),
+            )
 
 
 def serialize_rows(rows, column_names):
