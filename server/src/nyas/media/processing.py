@@ -1,7 +1,7 @@
 """Validates an upload by its bytes, and re-encodes images upright and without metadata."""
 
-import io
 from dataclasses import dataclass
+from tempfile import TemporaryFile
 from typing import BinaryIO
 
 from PIL import Image, ImageOps
@@ -96,6 +96,8 @@ def _create_thumbnail(image: Image.Image) -> Image.Image:
 
 
 def _encode_image(image: Image.Image, image_format: str, **options: object) -> bytes:
-    buffer = io.BytesIO()
-    image.save(buffer, image_format, **options)
-    return buffer.getvalue()
+    # Pillow holds the GIL while it encodes a JPEG to memory, which stalls the event loop.
+    with TemporaryFile() as file:
+        image.save(file, image_format, **options)
+        file.seek(0)
+        return file.read()
