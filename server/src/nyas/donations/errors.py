@@ -23,3 +23,11 @@ class DonationBoxHasNoReceiptError(DomainError):
 
 class DonationHasPaperReceiptError(DomainError):
     code = "donation_has_paper_receipt"
+
+
+class DonationHasNoReceiptError(DomainError):
+    code = "donation_has_no_receipt"
+
+
+class StatementTooLongError(DomainError):
+    code = "statement_too_long"

@@ -63,6 +63,8 @@ class Donation(Record):
     receipt_no: Mapped[str | None] = mapped_column(unique=True)
     receipt_file_key: Mapped[str | None] = mapped_column(ForeignKey("media_files.key"), index=True)
     receipt_issued_at: Mapped[dt.datetime | None]
+    receipt_emailed_to: Mapped[str | None]
+    receipt_emailed_at: Mapped[dt.datetime | None]
 
     voided: Mapped[bool] = mapped_column(default=False)
     void_reason: Mapped[str | None]

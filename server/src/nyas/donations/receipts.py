@@ -3,18 +3,50 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas.campaigns.models import Campaign
 from nyas.core.database import get_record
+from nyas.core.pagination import fetch_page
 from nyas.core.permissions import Actor
 from nyas.core.storage import FileStorage
+from nyas.donations import ledger
 from nyas.donations.document_rows import build_donation_rows, build_donor_rows
 from nyas.donations.errors import DonationBoxHasNoReceiptError, DonationHasPaperReceiptError
-from nyas.donations.models import PaymentMethod
+from nyas.donations.models import Donation, PaymentMethod
+from nyas.donations.schemas import DonationPage, DonationQuery, DonationRead, DonationTotals
 from nyas.donations.service import lock_unvoided_donation, record_change
 from nyas.donors.models import Donor
 from nyas.receipts.issuing import ReceiptSubject, issue_receipt
+
+LACKS_RECEIPT = (
+    Donation.receipt_no.is_(None),
+    Donation.paper_receipt_no.is_(None),
+    ~Donation.is_donation_box,
+    ~Donation.voided,
+)
+
+
+async def list_missing_receipts(session: AsyncSession, query: DonationQuery) -> DonationPage:
+    """List the filter's donations that can get a receipt, oldest first, as they are numbered."""
+    conditions = [*ledger.build_conditions(query), *LACKS_RECEIPT]
+    page = await fetch_page(
+        session,
+        ledger.SELECT_DONATIONS.where(*conditions),
+        DonationRead,
+        query=query,
+        sort_key=[Donation.date, Donation.entry_number],
+        descending=False,
+    )
+    totals = None
+    if query.cursor is None:
+        result = await session.execute(
+            select(func.count(), func.sum(Donation.amount)).where(*conditions)
+        )
+        donation_count, total_amount = result.one()
+        totals = DonationTotals(donation_count=donation_count, total_amount=total_amount or 0)
+    return DonationPage(items=page.items, next_cursor=page.next_cursor, totals=totals)
 
 
 async def generate_receipt(

@@ -1,73 +1,9 @@
-from typing import Annotated
-from uuid import UUID
+from fastapi import APIRouter
 
-from fastapi import APIRouter, Query, Response
+from nyas.donations import donor_router, ledger_router, receipt_router
 
-from nyas.auth.dependencies import DonationsActor
-from nyas.core.context import Context, Now, Transaction
-from nyas.core.idempotency import claim_create, describe_create
-from nyas.donations import ledger, receipts, service
-from nyas.donations.schemas import (
-    DonationCreate,
-    DonationPage,
-    DonationQuery,
-    DonationRead,
-    DonationUpdate,
-    DonationVoid,
-)
-
-router = APIRouter(prefix="/donations", tags=["donations"])
-
-
-@router.get("")
-async def list_donations(
-    query: Annotated[DonationQuery, Query()], _: DonationsActor, session: Transaction
-) -> DonationPage:
-    return await ledger.list_donations(session, query)
-
-
-@router.post("", **describe_create(DonationRead))
-async def create_donation(
-    body: DonationCreate, response: Response, actor: DonationsActor, session: Transaction, now: Now
-) -> DonationRead:
-    if await claim_create(session, body, response):
-        await service.create_donation(session, body=body, actor=actor, now=now)
-    return await ledger.get_donation(session, body.id)
-
-
-@router.get("/{id}")
-async def get_donation(id: UUID, _: DonationsActor, session: Transaction) -> DonationRead:
-    return await ledger.get_donation(session, id)
-
-
-@router.patch("/{id}")
-async def update_donation(
-    id: UUID, body: DonationUpdate, actor: DonationsActor, session: Transaction, now: Now
-) -> DonationRead:
-    await service.update_donation(session, donation_id=id, body=body, actor=actor, now=now)
-    return await ledger.get_donation(session, id)
-
-
-@router.post("/{id}/void")
-async def void_donation(
-    id: UUID,
-    body: DonationVoid,
-    actor: DonationsActor,
-    session: Transaction,
-    context: Context,
-    now: Now,
-) -> DonationRead:
-    await service.void_donation(
-        session, storage=context.storage, donation_id=id, reason=body.reason, actor=actor, now=now
-    )
-    return await ledger.get_donation(session, id)
-
-
-@router.post("/{id}/receipt")
-async def generate_receipt(
-    id: UUID, actor: DonationsActor, session: Transaction, context: Context, now: Now
-) -> DonationRead:
-    await receipts.generate_receipt(
-        session, storage=context.storage, donation_id=id, actor=actor, now=now
-    )
-    return await ledger.get_donation(session, id)
+router = APIRouter()
+# Matched in this order: /donations/missing-receipts comes before /donations/{id}.
+router.include_router(receipt_router.router)
+router.include_router(ledger_router.router)
+router.include_router(donor_router.router)

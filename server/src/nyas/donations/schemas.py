@@ -85,6 +85,18 @@ class DonationVoid(RequestBody):
     reason: Reason
 
 
+class DonationReenter(DonationCreate):
+    void_reason: Reason
+
+
+class DonationMove(DonorFields):
+    cash_limit_acknowledged: bool = False
+
+
+class ReceiptEmail(RequestBody):
+    email: OptionalEmail = Field(default=None, description="Defaults to the donor's address.")
+
+
 class DonationFilter(ApiModel):
     search: Search | None = None
     date_from: Date | None = None
@@ -117,6 +129,9 @@ class DonationRead(ApiModel):
     receipt_no: str | None
     receipt_file_key: str | None
     receipt_issued_at: dt.datetime | None
+    receipt_emailed_to: str | None
+    receipt_emailed_at: dt.datetime | None
+    replaces_id: UUID | None
     voided: bool
     void_reason: str | None
     voided_at: dt.datetime | None
@@ -135,3 +150,7 @@ class DonationTotals(ApiModel):
 
 class DonationPage(Page[DonationRead]):
     totals: DonationTotals | None = Field(description="On the first page only.")
+
+
+class DonorTaxYear(DonationTotals):
+    tax_year: int = Field(description="The calendar year in which the tax year starts.")

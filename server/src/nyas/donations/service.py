@@ -3,10 +3,9 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from nyas import tax
 from nyas.campaigns.models import Campaign
 from nyas.core.audit import add_audit_entry
 from nyas.core.database import apply_changes, get_record
@@ -14,38 +13,65 @@ from nyas.core.errors import InvalidInputError
 from nyas.core.live_events import publish_event
 from nyas.core.permissions import Actor, Permission
 from nyas.core.storage import FileStorage
+from nyas.donations.cash_limit import check_cash_limit
 from nyas.donations.errors import (
     CampaignClosedError,
-    CashLimitExceededError,
     DonationHasReceiptError,
     DonationVoidedError,
 )
-from nyas.donations.models import Donation, PaymentMethod
-from nyas.donations.schemas import DonationCreate, DonationUpdate, DonorFields
-from nyas.donors.matching import resolve_donor
+from nyas.donations.models import Donation
+from nyas.donations.schemas import (
+    DonationCreate,
+    DonationMove,
+    DonationReenter,
+    DonationUpdate,
+    DonorFields,
+)
+from nyas.donors.matching import DonorDetails, resolve_donor
 from nyas.donors.models import Donor
 from nyas.receipts.issuing import stamp_receipt_void
 
 DONOR_FIELDS = set(DonorFields.model_fields)
-NON_COLUMN_FIELDS = DONOR_FIELDS | {"id", "currency", "cash_limit_acknowledged"}
+NON_COLUMN_FIELDS = DONOR_FIELDS | {"id", "currency", "cash_limit_acknowledged", "void_reason"}
 CASH_LIMIT_FIELDS = {"amount", "method", "date", "donor_id"}
 
 
 async def create_donation(
     session: AsyncSession, *, body: DonationCreate, actor: Actor, now: datetime
 ) -> Donation:
-    values = body.model_dump(exclude=NON_COLUMN_FIELDS) | {"date": body.date or now.date()}
-    _check_date(values["date"], now)
     await _check_campaign(session, body.campaign_id)
-    donor = await _resolve_donor(session, body, body.is_donation_box, actor, now)
-    values["donor_id"] = donor and donor.id
-    donation = Donation(id=body.id, created_at=now, created_by=actor.user_id, **values)
-    if await _check_cash_limit(session, donation, body.cash_limit_acknowledged):
-        values["cash_limit_acknowledged"] = True
-    session.add(donation)
-    new_values = {name: value for name, value in values.items() if value}
-    await record_change(session, donation, "created", actor=actor, now=now, new_values=new_values)
-    return donation
+    values = await _resolve_values(session, body, actor, now)
+    return await _insert_donation(session, body, values, actor, now)
+
+
+async def reenter_donation(
+    session: AsyncSession,
+    *,
+    storage: FileStorage,
+    donation_id: UUID,
+    body: DonationReenter,
+    actor: Actor,
+    now: datetime,
+) -> None:
+    """Void `donation_id` and record `body` in its place. Its campaign may have closed since."""
+    original = await lock_unvoided_donation(session, donation_id)
+    if body.campaign_id != original.campaign_id:
+        await _check_campaign(session, body.campaign_id)
+    values = await _resolve_values(session, body, actor, now)
+    await void_donation(
+        session,
+        storage=storage,
+        donation_id=donation_id,
+        reason=body.void_reason,
+        actor=actor,
+        now=now,
+    )
+    await _insert_donation(session, body, values | {"replaces_id": donation_id}, actor, now)
+
+
+async def find_replacement_id(session: AsyncSession, donation_id: UUID) -> UUID | None:
+    await get_record(session, Donation, donation_id)
+    return await session.scalar(select(Donation.id).where(Donation.replaces_id == donation_id))
 
 
 async def update_donation(
@@ -58,29 +84,22 @@ async def update_donation(
     _check_date(changes.get("date", donation.date), now)
     if body.campaign_id != donation.campaign_id:
         await _check_campaign(session, body.campaign_id)
-    if body.donor_id is None and body.donor_name is None and not body.is_donation_box:
+    if await _keeps_donor(session, donation, body):
         body = body.model_copy(update={"donor_id": donation.donor_id})
     is_donation_box = changes.get("is_donation_box", donation.is_donation_box)
     donor = await _resolve_donor(session, body, is_donation_box, actor, now)
     changes["donor_id"] = donor and donor.id
+    await _apply_edit(session, donation, "updated", changes, body, actor=actor, now=now)
 
-    old_values = apply_changes(donation, changes)
-    if not old_values:
-        return
-    new_values = {name: changes[name] for name in old_values}
-    if CASH_LIMIT_FIELDS & old_values.keys() and await _check_cash_limit(
-        session, donation, body.cash_limit_acknowledged
-    ):
-        new_values["cash_limit_acknowledged"] = True
-    await record_change(
-        session,
-        donation,
-        "updated",
-        actor=actor,
-        now=now,
-        old_values=old_values,
-        new_values=new_values,
-    )
+
+async def move_donation(
+    session: AsyncSession, *, donation_id: UUID, body: DonationMove, actor: Actor, now: datetime
+) -> None:
+    """Credit the donation to another donor. Its receipt, if it has one, stays as issued."""
+    donation = await lock_unvoided_donation(session, donation_id)
+    donor = await _resolve_donor(session, body, donation.is_donation_box, actor, now)
+    changes: dict[str, object] = {"donor_id": donor and donor.id}
+    await _apply_edit(session, donation, "moved", changes, body, actor=actor, now=now)
 
 
 async def void_donation(
@@ -145,6 +164,70 @@ async def record_change(
     await publish_event(session, f"donation.{action}", donation.id, Permission.DONATIONS)
 
 
+async def _resolve_values(
+    session: AsyncSession, body: DonationCreate, actor: Actor, now: datetime
+) -> dict[str, object]:
+    """Return the column values of a new donation, with its donor locked."""
+    donation_date = body.date or now.date()
+    _check_date(donation_date, now)
+    donor = await _resolve_donor(session, body, body.is_donation_box, actor, now)
+    values = body.model_dump(exclude=NON_COLUMN_FIELDS)
+    return values | {"date": donation_date, "donor_id": donor and donor.id}
+
+
+async def _insert_donation(
+    session: AsyncSession,
+    body: DonationCreate,
+    values: dict[str, object],
+    actor: Actor,
+    now: datetime,
+) -> Donation:
+    donation = Donation(id=body.id, created_at=now, created_by=actor.user_id, **values)
+    new_values = {name: value for name, value in values.items() if value}
+    if await check_cash_limit(session, donation, body.cash_limit_acknowledged):
+        new_values["cash_limit_acknowledged"] = True
+    session.add(donation)
+    await record_change(session, donation, "created", actor=actor, now=now, new_values=new_values)
+    return donation
+
+
+async def _apply_edit(
+    session: AsyncSession,
+    donation: Donation,
+    action: str,
+    changes: dict[str, object],
+    body: DonationUpdate | DonationMove,
+    *,
+    actor: Actor,
+    now: datetime,
+) -> None:
+    old_values = apply_changes(donation, changes)
+    if not old_values:
+        return
+    new_values = {name: changes[name] for name in old_values}
+    if CASH_LIMIT_FIELDS & old_values.keys() and await check_cash_limit(
+        session, donation, body.cash_limit_acknowledged
+    ):
+        new_values["cash_limit_acknowledged"] = True
+    await record_change(
+        session,
+        donation,
+        action,
+        actor=actor,
+        now=now,
+        old_values=old_values,
+        new_values=new_values,
+    )
+
+
+async def _keeps_donor(session: AsyncSession, donation: Donation, body: DonationUpdate) -> bool:
+    """Return whether an edit names no donor, or only repeats the name of the current one."""
+    if body.donor_id is not None or body.is_donation_box or donation.donor_id is None:
+        return False
+    donor_name = await session.scalar(select(Donor.name).where(Donor.id == donation.donor_id))
+    return body.donor_name is None or body.get_donor_details() == DonorDetails(donor_name or "")
+
+
 def _check_date(donation_date: date, now: datetime) -> None:
     if donation_date > now.date():
         message = f"date {donation_date} is after today, {now.date()}"
@@ -180,31 +263,3 @@ async def _resolve_donor(
         actor_id=actor.user_id,
         now=now,
     )
-
-
-async def _check_cash_limit(session: AsyncSession, donation: Donation, acknowledged: bool) -> bool:
-    """Return whether the donor's cash of the day reaches the limit; raise unless `acknowledged`.
-
-    The caller holds the donor's row lock, so simultaneous donations are counted in turn.
-    """
-    if donation.method != PaymentMethod.CASH or donation.donor_id is None:
-        return False
-    other_cash = await session.scalar(
-        select(func.sum(Donation.amount)).where(
-            Donation.donor_id == donation.donor_id,
-            Donation.date == donation.date,
-            Donation.method == PaymentMethod.CASH,
-            Donation.id != donation.id,
-            ~Donation.voided,
-        )
-    )
-    day_total = donation.amount + int(other_cash or 0)
-    is_over_limit = day_total >= tax.CASH_PROHIBITION_PAISE
-    if is_over_limit and not acknowledged:
-        raise CashLimitExceededError(
-            f"The donor's cash on {donation.date} totals {day_total} paise, at or over "
-            f"{tax.CASH_PROHIBITION_PAISE}; send cashLimitAcknowledged to record it",
-            day_total_amount=day_total,
-            limit_amount=tax.CASH_PROHIBITION_PAISE,
-        )
-    return is_over_limit

@@ -1,6 +1,6 @@
 """Decides which donor a donation's donor details describe."""
 
-from dataclasses import asdict, dataclass
+from dataclasses import asdict, dataclass, fields
 from datetime import datetime
 from uuid import UUID
 
@@ -23,6 +23,12 @@ class DonorDetails:
     tax_id: str | None = None
     tax_id_type: TaxIdType | None = None
     is_foreign_source: bool = False
+
+
+def get_details(donor: Donor) -> DonorDetails:
+    return DonorDetails(
+        **{field.name: getattr(donor, field.name) for field in fields(DonorDetails)}
+    )
 
 
 def is_same_donor(donor: Donor | DonorDetails, details: DonorDetails) -> bool:

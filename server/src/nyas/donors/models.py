@@ -1,11 +1,17 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, func
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Text, func
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from nyas.core.database import Base, Record
 from nyas.core.search import build_search_index
+
+# The name in lower case, without a leading title, spaces or punctuation.
+NAME_KEY_SQL = (
+    "regexp_replace(lower(name), "
+    "'^(shri|shree|sri|smt|shrimati|mr|mrs|ms|dr|श्री|श्रीमती)[. ]+|[ .,-]', '', 'g')"
+)
 
 
 class TaxIdType(StrEnum):
@@ -25,8 +31,9 @@ class Donor(Record):
 
     name: Mapped[str] = mapped_column()
     lower_name: Mapped[str] = column_property(func.lower(name, type_=Text), deferred=True)
-    email: Mapped[str | None]
-    phone: Mapped[str | None]
+    name_key: Mapped[str] = mapped_column(Computed(NAME_KEY_SQL, persisted=True), index=True)
+    email: Mapped[str | None] = mapped_column(index=True)
+    phone: Mapped[str | None] = mapped_column(index=True)
     address: Mapped[str | None]
     tax_id: Mapped[str | None] = mapped_column(unique=True)
     tax_id_type: Mapped[TaxIdType | None]
@@ -34,6 +41,19 @@ class Donor(Record):
 
 
 Index("ix_donors_lower_name", func.lower(Donor.name), Donor.id)
+
+
+class DistinctDonorPair(Base):
+    """Two similar donors whom a user declared different people. Stored in both orders."""
+
+    __tablename__ = "distinct_donor_pairs"
+
+    donor_id: Mapped[UUID] = mapped_column(
+        ForeignKey("donors.id", ondelete="CASCADE"), primary_key=True
+    )
+    other_donor_id: Mapped[UUID] = mapped_column(
+        ForeignKey("donors.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
 
 
 class DonorTotal(Base):

@@ -7,7 +7,7 @@ from nyas.auth.dependencies import DonationsActor
 from nyas.core.context import Now, Transaction
 from nyas.core.pagination import Page
 from nyas.donors import service
-from nyas.donors.schemas import DonorQuery, DonorRead, DonorUpdate
+from nyas.donors.schemas import DonorPair, DonorQuery, DonorRead, DonorUpdate
 
 router = APIRouter(prefix="/donors", tags=["donors"])
 
@@ -29,4 +29,14 @@ async def update_donor(
     id: UUID, body: DonorUpdate, actor: DonationsActor, session: Transaction, now: Now
 ) -> DonorRead:
     await service.update_donor(session, donor_id=id, body=body, actor=actor, now=now)
+    return await service.get_donor(session, id)
+
+
+@router.post("/{id}/mark-distinct")
+async def mark_donors_distinct(
+    id: UUID, body: DonorPair, actor: DonationsActor, session: Transaction, now: Now
+) -> DonorRead:
+    await service.mark_donors_distinct(
+        session, donor_id=id, other_donor_id=body.duplicate_id, actor=actor, now=now
+    )
     return await service.get_donor(session, id)

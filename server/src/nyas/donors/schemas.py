@@ -14,7 +14,7 @@ from nyas.core.fields import (
     Text,
 )
 from nyas.core.pagination import PageQuery
-from nyas.core.schemas import UNSET, ApiModel, PatchBody
+from nyas.core.schemas import UNSET, ApiModel, PatchBody, RequestBody
 from nyas.donors.models import TaxIdType
 from nyas.donors.tax_ids import normalize_tax_id
 
@@ -34,9 +34,15 @@ class DonorUpdate(PatchBody):
         return value and normalize_tax_id(value, info.data.get("tax_id_type", TaxIdType.PAN))
 
 
+class DonorPair(RequestBody):
+    duplicate_id: UUID
+
+
 class DonorQuery(PageQuery):
     search: Search | None = Field(default=None, description="A name, e-mail, phone or tax id.")
     sort: Literal["name", "total"] = "name"
+    has_duplicates: bool = Field(default=False, description="Only those with a likely duplicate.")
+    duplicate_of: UUID | None = Field(default=None, description="This donor's likely duplicates.")
 
 
 class DonorRead(ApiModel):

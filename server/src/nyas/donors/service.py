@@ -3,6 +3,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas.core.audit import add_audit_entry
@@ -11,8 +12,9 @@ from nyas.core.live_events import publish_event
 from nyas.core.pagination import Page, SortKey, fetch_page
 from nyas.core.permissions import Actor, Permission
 from nyas.core.search import match_text
+from nyas.donors.duplicates import has_likely_duplicate, is_likely_duplicate_of
 from nyas.donors.errors import DonorTaxIdTakenError
-from nyas.donors.models import Donor, DonorTotal
+from nyas.donors.models import DistinctDonorPair, Donor, DonorTotal
 from nyas.donors.schemas import DonorQuery, DonorRead, DonorUpdate
 
 PHONE_SEARCH_PATTERN = re.compile(r"\+?[0-9][0-9 -]{3,}")
@@ -30,6 +32,10 @@ async def list_donors(session: AsyncSession, query: DonorQuery) -> Page[DonorRea
     statement = SELECT_DONORS
     if query.search:
         statement = statement.where(_match_donor(query.search))
+    if query.has_duplicates:
+        statement = statement.where(has_likely_duplicate())
+    if query.duplicate_of:
+        statement = statement.where(is_likely_duplicate_of(query.duplicate_of))
     sort_key: SortKey = [Donor.lower_name, Donor.id]
     if query.sort == "total":
         statement = statement.where(DonorTotal.donation_count > 0)
@@ -70,6 +76,27 @@ async def update_donor(
         action="updated",
         old_values=old_values,
         new_values={name: changes[name] for name in old_values},
+    )
+    await publish_event(session, "donor.updated", donor_id, Permission.DONATIONS)
+
+
+async def mark_donors_distinct(
+    session: AsyncSession, *, donor_id: UUID, other_donor_id: UUID, actor: Actor, now: datetime
+) -> None:
+    """Stop suggesting the two donors as each other's duplicates."""
+    donor = await get_record(session, Donor, donor_id)
+    other_donor = await get_record(session, Donor, other_donor_id)
+    pairs = sorted([(donor_id, other_donor_id), (other_donor_id, donor_id)])
+    await session.execute(insert(DistinctDonorPair).values(pairs).on_conflict_do_nothing())
+    add_audit_entry(
+        session,
+        actor_id=actor.user_id,
+        now=now,
+        entity="donor",
+        entity_id=donor_id,
+        entity_label=donor.name,
+        action="marked_distinct",
+        new_values={"duplicate_name": other_donor.name},
     )
     await publish_event(session, "donor.updated", donor_id, Permission.DONATIONS)
 

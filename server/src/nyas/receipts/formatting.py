@@ -7,6 +7,7 @@ from babel import dates, numbers
 from num2words import num2words
 
 LOCALE = "en_IN"
+CRORE = 10**7
 
 
 def format_amount(paise: int) -> str:
@@ -34,5 +35,10 @@ def format_address(address: str | None) -> str | None:
 
 
 def _format_number_in_words(number: int) -> str:
+    # num2words stops below 1,000 crore, which a year's total can pass.
+    crores, remainder = divmod(number, CRORE)
+    if crores:
+        remainder_words = f" {_format_number_in_words(remainder)}" if remainder else ""
+        return f"{_format_number_in_words(crores)} Crore{remainder_words}"
     words: str = num2words(number, lang=LOCALE)
     return words.replace(",", "").replace(" and ", " ").title()

@@ -1,4 +1,4 @@
-"""Create the receipt settings, the tax approvals and the issued receipts."""
+"""Create the receipts with their settings and tax approvals, and duplicate-donor detection."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -48,3 +48,47 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("sequence_number", name=op.f("pk_receipts")),
         sa.UniqueConstraint("donation_id", name=op.f("uq_receipts_donation_id")),
     )
+    op.create_table(
+        "distinct_donor_pairs",
+        sa.Column("donor_id", sa.Uuid(), nullable=False),
+        sa.Column("other_donor_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["donor_id"],
+            ["donors.id"],
+            name=op.f("fk_distinct_donor_pairs_donor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["other_donor_id"],
+            ["donors.id"],
+            name=op.f("fk_distinct_donor_pairs_other_donor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("donor_id", "other_donor_id", name=op.f("pk_distinct_donor_pairs")),
+    )
+    op.create_index(
+        op.f("ix_distinct_donor_pairs_other_donor_id"),
+        "distinct_donor_pairs",
+        ["other_donor_id"],
+        unique=False,
+    )
+    op.add_column("donations", sa.Column("receipt_emailed_to", sa.Text(), nullable=True))
+    op.add_column(
+        "donations", sa.Column("receipt_emailed_at", sa.DateTime(timezone=True), nullable=True)
+    )
+    op.add_column(
+        "donors",
+        sa.Column(
+            "name_key",
+            sa.Text(),
+            sa.Computed(
+                "regexp_replace(lower(name), "
+                "'^(shri|shree|sri|smt|shrimati|mr|mrs|ms|dr|श्री|श्रीमती)[. ]+|[ .,-]', '', 'g')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+    )
+    op.create_index(op.f("ix_donors_email"), "donors", ["email"], unique=False)
+    op.create_index(op.f("ix_donors_name_key"), "donors", ["name_key"], unique=False)
+    op.create_index(op.f("ix_donors_phone"), "donors", ["phone"], unique=False)

@@ -28,7 +28,7 @@
 
 #let letterhead(trust) = {
   align(center, {
-    par(text(size: 1.8em, weight: "bold", trust.trust_name))
+    block(below: 1em, text(size: 1.8em, weight: "bold", trust.trust_name))
     set text(fill: text-body)
     if trust.address != none { par(trust.address) }
     par({
@@ -56,7 +56,7 @@
   inset: (x: 1.35em, y: 1.7em),
   radius: 6pt,
   fill: primary-surface,
-  {
+  context {
     set par(spacing: 0.9em.to-absolute())
     par(text(fill: text-body, label))
     par(text(size: 2.35em, weight: "bold", amount))
@@ -67,7 +67,7 @@
 #let detail-rows(rows) = table(
   columns: (10.2em, 1fr),
   inset: (x: 0pt, y: 1.1em),
-  stroke: (bottom: hairline),
+  stroke: (_, _) => (bottom: hairline),
   ..rows.map(((label, value)) => (text(fill: text-secondary, label), value)).flatten(),
 )
 

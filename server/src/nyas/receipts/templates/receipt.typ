@@ -43,8 +43,9 @@
   let fits(size) = {
     measure(text(size: size, body + signature), width: area.width).height <= area.height
   }
-  let sizes = (9pt, 8.5pt, 8pt, 7.5pt, 7pt, 6.5pt, 6pt)
-  set text(size: (sizes.filter(fits) + (5pt,)).first())
+  let size = 9pt
+  while not fits(size) { size *= 0.93 }
+  set text(size: size)
   block(height: area.height, {
     body
     place(bottom + right, signature)
