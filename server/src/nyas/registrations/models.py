@@ -25,10 +25,11 @@ class Registration(Record):
     __table_args__ = (
         Index(None, "created_at", "id"),
         Index(None, "status", "created_at", "id"),
+        Index(None, "programme", "created_at", "id"),
         Index(None, "programme", "status", "created_at", "id"),
         Index(None, "session_label", "programme", "created_at", "id"),
         Index(None, "status", "programme"),
-        build_search_index("registrations", "name", "phone"),
+        build_search_index("registrations", "name", "phone", "session_label"),
     )
 
     programme: Mapped[Programme]

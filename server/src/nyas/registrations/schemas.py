@@ -20,7 +20,7 @@ class RegistrationCreate(CreateBody):
 
 
 class RegistrationFilter(ApiModel):
-    search: ContactSearch | None = Field(default=None, description="Name or phone.")
+    search: ContactSearch | None = Field(default=None, description="Name, phone or session.")
     programme: Programme | None = None
     session_label: Name | None = None
 
@@ -50,10 +50,9 @@ class RegistrationCounts(ApiModel):
 class ProgrammeSessionRead(ApiModel):
     programme: Programme
     session_label: str
-    registration_count: int
 
 
 class ProgrammeSessionList(ApiModel):
     items: list[ProgrammeSessionRead] = Field(
-        description="The 200 sessions that most recently had a registration, latest first."
+        description="Up to 100 sessions of the latest 5,000 registrations, latest first."
     )

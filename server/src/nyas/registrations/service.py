@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas.core.counts import count_by_value
@@ -21,9 +21,12 @@ from nyas.registrations.schemas import (
     RegistrationRead,
 )
 
-MAX_LISTED_SESSIONS = 200
+MAX_LISTED_SESSIONS = 100
+# Sessions are read from this many registrations, so that the cost does not grow with the history.
+RECENT_REGISTRATION_COUNT = 5000
 
 SELECT_REGISTRATIONS = select_fields(Registration, RegistrationRead)
+SEARCH_COLUMNS = (Registration.name, Registration.phone, Registration.session_label)
 
 
 async def list_registrations(
@@ -48,11 +51,17 @@ async def count_registrations(
 async def list_programme_sessions(
     session: AsyncSession, programme: Programme | None
 ) -> ProgrammeSessionList:
-    rows = await session.execute(
-        select_fields(Registration, ProgrammeSessionRead, registration_count=func.count())
+    recent = (
+        select(Registration.programme, Registration.session_label, Registration.created_at)
         .where(*_build_conditions(RegistrationFilter(programme=programme)))
-        .group_by(Registration.session_label, Registration.programme)
-        .order_by(func.max(Registration.created_at).desc(), Registration.session_label)
+        .order_by(Registration.created_at.desc())
+        .limit(RECENT_REGISTRATION_COUNT)
+        .subquery()
+    )
+    rows = await session.execute(
+        select(recent.c.programme, recent.c.session_label)
+        .group_by(recent.c.programme, recent.c.session_label)
+        .order_by(func.max(recent.c.created_at).desc(), recent.c.session_label)
         .limit(MAX_LISTED_SESSIONS)
     )
     return ProgrammeSessionList(items=[ProgrammeSessionRead.model_validate(row) for row in rows])
@@ -82,7 +91,7 @@ async def set_status(
 def _build_conditions(registration_filter: RegistrationFilter) -> list[ColumnElement[bool]]:
     conditions = []
     if search := registration_filter.search:
-        conditions.append(match_text(search, Registration.name, Registration.phone))
+        conditions.append(match_text(search, *SEARCH_COLUMNS))
     if registration_filter.programme:
         conditions.append(Registration.programme == registration_filter.programme)
     if registration_filter.session_label:

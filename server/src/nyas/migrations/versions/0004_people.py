@@ -73,6 +73,11 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_registrations")),
     )
+    op.create_index(
+        op.f("ix_registrations_programme_created_at_id"),
+        "registrations",
+        ["programme", "created_at", "id"],
+    )
     op.create_index(op.f("ix_registrations_created_at_id"), "registrations", ["created_at", "id"])
     op.create_index(
         op.f("ix_registrations_programme_status_created_at_id"),
@@ -82,9 +87,13 @@ def upgrade() -> None:
     op.create_index(
         "ix_registrations_search",
         "registrations",
-        ["name", "phone"],
+        ["name", "phone", "session_label"],
         postgresql_using="gin",
-        postgresql_ops={"name": "gin_trgm_ops", "phone": "gin_trgm_ops"},
+        postgresql_ops={
+            "name": "gin_trgm_ops",
+            "phone": "gin_trgm_ops",
+            "session_label": "gin_trgm_ops",
+        },
     )
     op.create_index(
         op.f("ix_registrations_session_label_programme_created_at_id"),
