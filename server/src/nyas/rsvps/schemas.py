@@ -3,7 +3,8 @@ from uuid import UUID
 
 from pydantic import Field
 
-from nyas.core.fields import Date, Name, OptionalEmail, Phone, Search
+from nyas.core.contact_search import ContactSearch
+from nyas.core.fields import Date, Name, OptionalEmail, Phone
 from nyas.core.pagination import PageQuery
 from nyas.core.schemas import ApiModel, CreateBody
 from nyas.events.models import RsvpStatus
@@ -22,7 +23,7 @@ class RsvpQuery(PageQuery):
     event_id: UUID
     occurrence_date: Date | None = None
     status: RsvpStatus | None = None
-    search: Search | None = None
+    search: ContactSearch | None = None
 
 
 class RsvpRead(ApiModel):
