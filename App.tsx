@@ -1,45 +1,39 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import { AdaptersContext } from './src/adapters/context';
+import type { Adapters } from './src/adapters/types';
+import { ErrorBoundary } from './src/components/ui/ErrorBoundary';
+import { ToastHost } from './src/components/ui/toast';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { AuthProvider, type AppConfig } from './src/session/AuthProvider';
+import { PreferencesProvider } from './src/session/PreferencesProvider';
 
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
+type Props = { adapters: Adapters; config: AppConfig };
 
+export default function App({ adapters, config }: Props) {
+  const isDark = useColorScheme() === 'dark';
   return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+          <AdaptersContext value={adapters}>
+            <PreferencesProvider>
+              <ErrorBoundary onError={adapters.device.hideSplash}>
+                <AuthProvider config={config}>
+                  <RootNavigator />
+                </AuthProvider>
+              </ErrorBoundary>
+              <ToastHost />
+            </PreferencesProvider>
+          </AdaptersContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }
 
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
-  return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,3 @@
+import type { MediaAdapters } from '../mediaTypes';
+
+export const nativeMediaAdapters: MediaAdapters = {};

@@ -1,0 +1,36 @@
+import { api, type QueryOf } from './client';
+import { useApiMutation, useApiQuery, type PagedSource } from './hooks';
+import type { DonationCreate, DonationPage, DonationUpdate } from './schema';
+
+export type LedgerFilter = Omit<QueryOf<'/donations'>, 'cursor' | 'limit'>;
+
+export const getDonationKey = ({ id }: { id: string }) => ['donation', 'detail', id] as const;
+
+export const getLedgerSource = (filter: LedgerFilter): PagedSource<DonationPage> => ({
+  key: ['donation', 'list', filter],
+  changesWith: ['donor', 'campaign'],
+  fetchPage: (page, signal) => api.get('/donations', { query: { ...filter, ...page }, signal }),
+});
+
+export const useDonation = (id: string) =>
+  useApiQuery(getDonationKey({ id }), signal => api.get('/donations/{id}', { path: { id }, signal }), {
+    changesWith: ['donor', 'campaign'],
+  });
+
+export const useCreateDonation = () =>
+  useApiMutation('donation', (body: DonationCreate) => api.post('/donations', { body }), getDonationKey);
+
+export const useUpdateDonation = () =>
+  useApiMutation(
+    'donation',
+    ({ id, ...body }: DonationUpdate & { id: string }) => api.patch('/donations/{id}', { path: { id }, body }),
+    getDonationKey,
+  );
+
+export const useVoidDonation = () =>
+  useApiMutation(
+    'donation',
+    ({ id, reason }: { id: string; reason: string }) =>
+      api.post('/donations/{id}/void', { path: { id }, body: { reason } }),
+    getDonationKey,
+  );

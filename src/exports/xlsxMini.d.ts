@@ -1,0 +1,3 @@
+declare module 'xlsx/dist/xlsx.mini.min' {
+  export * from 'xlsx';
+}

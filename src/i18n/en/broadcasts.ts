@@ -1,0 +1,5 @@
+export const broadcasts = {
+  "texts": {},
+  "errors": {},
+  "fieldErrors": {}
+};

@@ -1,0 +1,5 @@
+export const gallery = {
+  "texts": {},
+  "errors": {},
+  "fieldErrors": {}
+};

@@ -1,0 +1,5 @@
+export const people = {
+  "texts": {},
+  "errors": {},
+  "fieldErrors": {}
+};

@@ -1,0 +1,5 @@
+export const posts = {
+  "texts": {},
+  "errors": {},
+  "fieldErrors": {}
+};

@@ -1,0 +1,5 @@
+export const receipts = {
+  "texts": {},
+  "errors": {},
+  "fieldErrors": {}
+};

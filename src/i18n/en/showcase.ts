@@ -1,0 +1,5 @@
+export const showcase = {
+  "texts": {},
+  "errors": {},
+  "fieldErrors": {}
+};

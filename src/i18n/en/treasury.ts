@@ -1,0 +1,5 @@
+export const treasury = {
+  "texts": {},
+  "errors": {},
+  "fieldErrors": {}
+};

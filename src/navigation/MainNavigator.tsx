@@ -1,0 +1,44 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { createDrawerNavigator, type DrawerContentComponentProps } from '@react-navigation/drawer';
+import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { useColors } from '../constants/theme';
+import type { ModuleName } from '../utils/useOpenModule';
+import { DrawerContent } from './DrawerContent';
+import { useModules } from './modules';
+import { TabBar } from './TabBar';
+
+type TabParamList = Record<ModuleName, undefined>;
+type DrawerParamList = { Modules: NavigatorScreenParams<TabParamList> };
+
+const Drawer = createDrawerNavigator<DrawerParamList>();
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const renderDrawerContent = (props: DrawerContentComponentProps) => <DrawerContent {...props} />;
+const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+export function MainNavigator(_: StaticScreenProps<NavigatorScreenParams<DrawerParamList> | undefined>) {
+  const { scrim } = useColors();
+  return (
+    <Drawer.Navigator
+      drawerContent={renderDrawerContent}
+      screenOptions={{ headerShown: false, drawerType: 'front', drawerStyle: styles.drawer, overlayColor: scrim }}
+    >
+      <Drawer.Screen name="Modules" component={ModuleTabs} />
+    </Drawer.Navigator>
+  );
+}
+
+/** Every module is a tab screen, so the tab bar stays under those that only the drawer lists. */
+function ModuleTabs() {
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      {useModules().map(module => (
+        <Tab.Screen key={module.name} name={module.name} component={module.screen} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({ drawer: { width: '85%', maxWidth: 320 } });

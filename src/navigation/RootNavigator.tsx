@@ -1,0 +1,60 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { createStaticNavigation, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+
+import { ConfirmProvider } from '../components/ui/ConfirmProvider';
+import { useColors } from '../constants/theme';
+import { ExportProvider } from '../exports/ExportProvider';
+import { WelcomeScreen } from '../screens/signIn/WelcomeScreen';
+import { useAuth } from '../session/AuthProvider';
+import { SessionProvider } from '../session/SessionProvider';
+import { AppStack } from './AppStack';
+import { GalleryProvider } from './routes/gallery';
+import { PostsProvider } from './routes/posts';
+import { SignInStack } from './SignInStack';
+
+const AppNavigation = createStaticNavigation(AppStack);
+
+export function RootNavigator() {
+  const { session } = useAuth();
+  const theme = useNavigationTheme();
+
+  if (!session) {
+    return (
+      <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+        <SignInStack />
+      </NavigationContainer>
+    );
+  }
+  // A new role starts a new tree, so that no screen of the old role stays open.
+  return (
+    <SessionProvider key={session.account.role} session={session}>
+      <FeatureProviders>
+        {session.account.name ? <AppNavigation theme={theme} documentTitle={{ enabled: false }} /> : <WelcomeScreen />}
+      </FeatureProviders>
+    </SessionProvider>
+  );
+}
+
+// Sheets render in the modal provider, so what their content reads must be provided above it.
+function FeatureProviders({ children }: PropsWithChildren) {
+  return (
+    <GalleryProvider>
+      <PostsProvider>
+        <BottomSheetModalProvider>
+          <ConfirmProvider>
+            <ExportProvider>{children}</ExportProvider>
+          </ConfirmProvider>
+        </BottomSheetModalProvider>
+      </PostsProvider>
+    </GalleryProvider>
+  );
+}
+
+function useNavigationTheme(): Theme {
+  const colors = useColors();
+  return {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: colors.background, card: colors.surface, border: colors.border },
+  };
+}

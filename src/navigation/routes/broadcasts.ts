@@ -1,0 +1,2 @@
+export const broadcastModules = {};
+export const broadcastScreens = {};

@@ -1,0 +1,2 @@
+export const eventModules = {};
+export const eventScreens = {};

@@ -1,0 +1,4 @@
+export { Fragment as GalleryProvider } from 'react';
+
+export const galleryModules = {};
+export const galleryScreens = {};

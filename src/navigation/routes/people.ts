@@ -1,0 +1,2 @@
+export const peopleModules = {};
+export const peopleScreens = {};

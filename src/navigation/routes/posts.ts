@@ -1,0 +1,4 @@
+export { Fragment as PostsProvider } from 'react';
+
+export const postModules = {};
+export const postScreens = {};

@@ -1,0 +1,5 @@
+import { Screen, type TabScreenProps } from '../../components/ui';
+
+export function ReportsTab(screenProps: TabScreenProps) {
+  return <Screen {...screenProps} />;
+}
