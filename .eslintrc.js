@@ -3,7 +3,12 @@ const FORBIDDEN_IMPORTS = {
   'src/screens': ['src/navigation'],
   'src/components': ['src/navigation', 'src/screens'],
   'src/api': ['src/navigation', 'src/screens', 'src/components'],
-  'src/adapters': ['src/navigation', 'src/screens', 'src/components', 'src/api'],
+  'src/adapters': [
+    'src/navigation',
+    'src/screens',
+    'src/components',
+    'src/api',
+  ],
   src: ['dev', '__tests__'],
 };
 
@@ -20,8 +25,15 @@ module.exports = {
       'error',
       {
         zones: [
-          ...Object.entries(FORBIDDEN_IMPORTS).map(([target, from]) => ({ target, from })),
-          { target: 'src/components/ui', from: 'src/components', except: ['./ui'] },
+          ...Object.entries(FORBIDDEN_IMPORTS).map(([target, from]) => ({
+            target,
+            from,
+          })),
+          {
+            target: 'src/components/ui',
+            from: 'src/components',
+            except: ['./ui'],
+          },
         ],
       },
     ],

@@ -7,11 +7,16 @@ import { setPreviewOptions } from './preview/previewOptions';
 
 window.setPreviewOptions = setPreviewOptions;
 
-const config = { defaultServerAddress: window.NYAS_SERVER_ADDRESS, requiresHttps: false };
+const config = {
+  defaultServerAddress: window.NYAS_SERVER_ADDRESS,
+  requiresHttps: false,
+};
 
 function PreviewApp() {
   return <App adapters={previewAdapters} config={config} />;
 }
 
 AppRegistry.registerComponent('Nyas', () => PreviewApp);
-AppRegistry.runApplication('Nyas', { rootTag: document.getElementById('root') });
+AppRegistry.runApplication('Nyas', {
+  rootTag: document.getElementById('root'),
+});

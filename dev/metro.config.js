@@ -17,6 +17,8 @@ module.exports = mergeConfig(getDefaultConfig(projectRoot), {
         platform,
       ),
   },
-  transformer: { assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry' },
+  transformer: {
+    assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
+  },
   serializer: { getModulesRunBeforeMainModule: () => [] },
 });

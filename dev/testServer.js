@@ -6,13 +6,19 @@ const readline = require('node:readline');
 const { PYTHON_PATH, SERVER_DIRECTORY } = require('./scripts/serverPaths');
 
 async function startTestServer() {
-  const child = spawn(PYTHON_PATH, ['-m', 'dev.serve', '--temporary', '--port', '0'], {
-    cwd: SERVER_DIRECTORY,
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+  const child = spawn(
+    PYTHON_PATH,
+    ['-m', 'dev.serve', '--temporary', '--port', '0'],
+    {
+      cwd: SERVER_DIRECTORY,
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
+  );
   const address = await new Promise((resolve, reject) => {
     child.once('error', reject);
-    child.once('exit', code => reject(new Error(`The test server exited with code ${code}`)));
+    child.once('exit', code =>
+      reject(new Error(`The test server exited with code ${code}`)),
+    );
     readline.createInterface(child.stdout).on('line', line => {
       if (line.startsWith('Server: ')) {
         resolve(line.slice('Server: '.length));
@@ -33,7 +39,10 @@ function createClient(address, token) {
   async function send(method, path, body) {
     const response = await fetch(address + path, {
       method,
-      headers: { 'Content-Type': 'application/json', ...(token && { Authorization: `Bearer ${token}` }) },
+      headers: {
+        'Content-Type': 'application/json',
+        ...(token && { Authorization: `Bearer ${token}` }),
+      },
       body: body && JSON.stringify(body),
     });
     const text = await response.text();

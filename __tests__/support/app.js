@@ -1,5 +1,11 @@
 // Renders the phone's component tree against this worker's server, and acts as a user does.
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 
 import App from '../../App';
 import { createClient } from '../../dev/testServer';
@@ -7,7 +13,8 @@ import { saveSession } from '../../src/session/storedSession';
 import { createFakeAdapters } from './fakeAdapters';
 
 const START_TIME = '2027-01-10T09:30:00+05:30';
-const serverAddress = process.env.TEST_SERVER_ADDRESSES.split(' ')[process.env.JEST_WORKER_ID - 1];
+const serverAddress =
+  process.env.TEST_SERVER_ADDRESSES.split(' ')[process.env.JEST_WORKER_ID - 1];
 
 /** An anonymous client. `await server.signIn(role)` returns a signed-in one. */
 export const server = createClient(serverAddress);
@@ -26,12 +33,28 @@ beforeEach(async () => {
 });
 
 /** Launches the app, signed in as `client` if given. Pass earlier `adapters` for a relaunch. */
-export async function renderApp(client, { adapters = createFakeAdapters(), config } = {}) {
+export async function renderApp(
+  client,
+  { adapters = createFakeAdapters(), config } = {},
+) {
   adapters.device.getNow = () => currentTime;
   if (client) {
-    await saveSession(adapters, { serverAddress, token: client.token, account: client.user });
+    await saveSession(adapters, {
+      serverAddress,
+      token: client.token,
+      account: client.user,
+    });
   }
-  render(<App adapters={adapters} config={{ defaultServerAddress: serverAddress, requiresHttps: false, ...config }} />);
+  render(
+    <App
+      adapters={adapters}
+      config={{
+        defaultServerAddress: serverAddress,
+        requiresHttps: false,
+        ...config,
+      }}
+    />,
+  );
   await screen.findAllByRole('heading');
   return adapters;
 }

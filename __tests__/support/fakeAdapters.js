@@ -1,4 +1,9 @@
-import { createCipheriv, createDecipheriv, createHmac, randomBytes } from 'node:crypto';
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHmac,
+  randomBytes,
+} from 'node:crypto';
 import { Text, TextInput } from 'react-native';
 
 import { createFakeMediaAdapters } from './fakeMediaAdapters';
@@ -14,12 +19,18 @@ function createStore() {
   };
 }
 
-const getCipherArguments = key => ['aes-256-ctr', Buffer.from(key, 'hex'), Buffer.alloc(16)];
+const getCipherArguments = key => [
+  'aes-256-ctr',
+  Buffer.from(key, 'hex'),
+  Buffer.alloc(16),
+];
 
 const cipher = {
   generateKey: () => randomBytes(32).toString('hex'),
-  encrypt: (key, text) => createCipheriv(...getCipherArguments(key)).update(text, 'utf8', 'hex'),
-  decrypt: (key, text) => createDecipheriv(...getCipherArguments(key)).update(text, 'hex', 'utf8'),
+  encrypt: (key, text) =>
+    createCipheriv(...getCipherArguments(key)).update(text, 'utf8', 'hex'),
+  decrypt: (key, text) =>
+    createDecipheriv(...getCipherArguments(key)).update(text, 'hex', 'utf8'),
   hash: (key, text) => createHmac('sha256', key).update(text).digest('hex'),
 };
 
@@ -54,9 +65,12 @@ export function createFakeFiles() {
     printed,
     writeText: writeFile,
     writeBytes: writeFile,
-    appendText: ({ name }, text) => writeFile(name, Buffer.concat([contents.get(name), Buffer.from(text)])),
-    share: async ({ name }, mime) => shared.push({ name, mime, content: contents.get(name) }),
-    print: async ({ name }) => printed.push({ name, content: contents.get(name) }),
+    appendText: ({ name }, text) =>
+      writeFile(name, Buffer.concat([contents.get(name), Buffer.from(text)])),
+    share: async ({ name }, mime) =>
+      shared.push({ name, mime, content: contents.get(name) }),
+    print: async ({ name }) =>
+      printed.push({ name, content: contents.get(name) }),
     eraseAll: async () => contents.clear(),
   };
 }
@@ -71,7 +85,13 @@ export function createFakeAdapters() {
     files: createFakeFiles(),
     datePicker: {
       presentation: 'dialog',
-      View: ({ value, onChange }) => <TextInput aria-label="Date picker" value={value} onChangeText={onChange} />,
+      View: ({ value, onChange }) => (
+        <TextInput
+          aria-label="Date picker"
+          value={value}
+          onChangeText={onChange}
+        />
+      ),
     },
     PdfView: ({ file }) => <Text>{`PDF: ${file.name}`}</Text>,
     device: {

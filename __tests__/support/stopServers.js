@@ -1,1 +1,2 @@
-module.exports = () => Promise.all(globalThis.testServers.map(server => server.stop()));
+module.exports = () =>
+  Promise.all(globalThis.testServers.map(server => server.stop()));

@@ -1,4 +1,8 @@
-const style = { font: '18px sans-serif', padding: 12, colorScheme: 'light dark' };
+const style = {
+  font: '18px sans-serif',
+  padding: 12,
+  colorScheme: 'light dark',
+};
 
 export function DateInput({ mode, value, minimumDate, maximumDate, onChange }) {
   return (

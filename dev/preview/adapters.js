@@ -22,7 +22,8 @@ const network = {
     const eventNames = ['online', 'offline'];
     eventNames.forEach(name => window.addEventListener(name, report));
     report();
-    return () => eventNames.forEach(name => window.removeEventListener(name, report));
+    return () =>
+      eventNames.forEach(name => window.removeEventListener(name, report));
   },
 };
 

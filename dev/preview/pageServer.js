@@ -17,7 +17,12 @@ function buildPage(bundleUrl, serverAddress) {
 }
 
 /** Serves the preview's page, with the bundle from Metro (`bundleUrl`) or from `bundlePath`. */
-async function startPageServer({ port = 0, serverAddress, bundleUrl = '/bundle.js', bundlePath }) {
+async function startPageServer({
+  port = 0,
+  serverAddress,
+  bundleUrl = '/bundle.js',
+  bundlePath,
+}) {
   const scriptPaths = {
     '/bundle.js': bundlePath,
     '/pdf.js': require.resolve('pdfjs-dist/build/pdf.min.js'),
@@ -25,11 +30,21 @@ async function startPageServer({ port = 0, serverAddress, bundleUrl = '/bundle.j
   };
   const server = http.createServer((request, response) => {
     const scriptPath = scriptPaths[request.url];
-    response.setHeader('Content-Type', `text/${scriptPath ? 'javascript' : 'html'}; charset=utf-8`);
-    response.end(scriptPath ? fs.readFileSync(scriptPath) : buildPage(bundleUrl, serverAddress));
+    response.setHeader(
+      'Content-Type',
+      `text/${scriptPath ? 'javascript' : 'html'}; charset=utf-8`,
+    );
+    response.end(
+      scriptPath
+        ? fs.readFileSync(scriptPath)
+        : buildPage(bundleUrl, serverAddress),
+    );
   });
   await once(server.listen(port, '127.0.0.1'), 'listening');
-  return { url: `http://127.0.0.1:${server.address().port}`, stop: () => server.close() };
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    stop: () => server.close(),
+  };
 }
 
 module.exports = { startPageServer };

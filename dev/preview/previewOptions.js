@@ -3,15 +3,27 @@ import i18next from 'i18next';
 // A browser has no text size setting, so this scales each text as a phone does, up to the
 // `maxFontSizeMultiplier` of its component.
 function getMaxScale(element) {
-  const fiberKey = Object.keys(element).find(key => key.startsWith('__reactFiber'));
-  return element[fiberKey]?.return?.return?.memoizedProps?.maxFontSizeMultiplier ?? element[fiberKey]?.return?.memoizedProps?.maxFontSizeMultiplier ?? Infinity;
+  const fiberKey = Object.keys(element).find(key =>
+    key.startsWith('__reactFiber'),
+  );
+  return (
+    element[fiberKey]?.return?.return?.memoizedProps?.maxFontSizeMultiplier ??
+    element[fiberKey]?.return?.memoizedProps?.maxFontSizeMultiplier ??
+    Infinity
+  );
 }
 
 let restoreSizes = [];
 
 function scaleText(fontScale) {
   restoreSizes.forEach(restore => restore());
-  const elements = fontScale ? [...document.querySelectorAll('#root [dir="auto"], #root input, #root textarea')] : [];
+  const elements = fontScale
+    ? [
+        ...document.querySelectorAll(
+          '#root [dir="auto"], #root input, #root textarea',
+        ),
+      ]
+    : [];
   restoreSizes = elements.map(element => {
     const { fontSize, lineHeight } = element.style;
     const computed = getComputedStyle(element);

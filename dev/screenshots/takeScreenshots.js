@@ -19,7 +19,12 @@ function loadTours(pattern) {
   const directory = path.join(__dirname, 'tours');
   return fs
     .readdirSync(directory)
-    .flatMap(file => require(path.join(directory, file)).map(tour => ({ ...tour, name: `${path.parse(file).name}/${tour.name}` })))
+    .flatMap(file =>
+      require(path.join(directory, file)).map(tour => ({
+        ...tour,
+        name: `${path.parse(file).name}/${tour.name}`,
+      })),
+    )
     .filter(tour => new RegExp(pattern).test(tour.name));
 }
 
@@ -27,7 +32,11 @@ async function waitUntilSettled(page) {
   // Sheets and lists animate in JavaScript, so the page is settled when two frames are alike.
   let previousFrame = null;
   for (let attempt = 0; attempt < 20; attempt += 1) {
-    const frame = await page.screenshot({ type: 'jpeg', quality: 30, scale: 'css' });
+    const frame = await page.screenshot({
+      type: 'jpeg',
+      quality: 30,
+      scale: 'css',
+    });
     if (previousFrame?.equals(frame)) {
       return;
     }
@@ -39,16 +48,26 @@ async function waitUntilSettled(page) {
 async function runTour(preview, tour, variantName) {
   const { fontScale, language, ...contextOptions } = VARIANTS[variantName];
   const { role = 'super_admin' } = tour;
-  const app = await preview.openPage(role, { deviceScaleFactor: 1.5, reducedMotion: 'reduce', ...contextOptions });
+  const app = await preview.openPage(role, {
+    deviceScaleFactor: 1.5,
+    ...contextOptions,
+  });
   const { page } = app;
   page.setDefaultTimeout(20_000);
 
   async function capture(name, { isLoading = false } = {}) {
     if (!isLoading) {
-      await page.getByLabel('Loading', { exact: true }).filter({ visible: true }).first().waitFor({ state: 'hidden' });
+      await page
+        .getByLabel('Loading', { exact: true })
+        .filter({ visible: true })
+        .first()
+        .waitFor({ state: 'hidden' });
     }
     // Tours find controls by their English names, so a variant applies only during the capture.
-    await page.evaluate(options => window.setPreviewOptions(options), { fontScale, language });
+    await page.evaluate(options => window.setPreviewOptions(options), {
+      fontScale,
+      language,
+    });
     await waitUntilSettled(page);
     await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
     await page.evaluate(() => window.setPreviewOptions({}));
@@ -59,14 +78,19 @@ async function runTour(preview, tour, variantName) {
   } catch (error) {
     process.exitCode = 1;
     console.error(`${tour.name} (${variantName}) failed: ${error.message}`);
-    await page.screenshot({ path: `screenshots/failed/${tour.name.replace(/\W+/g, '-')}.png` });
+    await page.screenshot({
+      path: `screenshots/failed/${tour.name.replace(/\W+/g, '-')}.png`,
+    });
   }
   await page.context().close();
   return app.consoleMessages;
 }
 
 async function takeScreenshots() {
-  const { values, positionals } = parseArgs({ options: { variant: { type: 'string', default: 'light' } }, allowPositionals: true });
+  const { values, positionals } = parseArgs({
+    options: { variant: { type: 'string', default: 'light' } },
+    allowPositionals: true,
+  });
   const tours = loadTours(positionals[0] ?? '');
   const preview = await startPreview();
   const consoleMessages = new Set();
@@ -81,7 +105,9 @@ async function takeScreenshots() {
           await preview.server.post('/dev/seed');
         }
         hasDemoData = !tour.isEmpty;
-        (await runTour(preview, tour, variantName)).forEach(message => consoleMessages.add(message.slice(0, 400)));
+        (await runTour(preview, tour, variantName)).forEach(message =>
+          consoleMessages.add(message.slice(0, 400)),
+        );
       }
     }
   } finally {

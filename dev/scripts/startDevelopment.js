@@ -10,13 +10,18 @@ const PORTS = { server: 8000, metro: 8081, previewMetro: 8082, preview: 8080 };
 function checkServerPackages() {
   const { status } = spawnSync(PYTHON_PATH, ['-c', 'import fastapi, nyas']);
   if (status !== 0) {
-    console.error("The server's packages are missing. Run: poetry -C server install");
+    console.error(
+      "The server's packages are missing. Run: poetry -C server install",
+    );
     process.exit(1);
   }
 }
 
 function prepareDatabase() {
-  const { status } = spawnSync(PYTHON_PATH, ['-m', 'dev.database'], { cwd: SERVER_DIRECTORY, stdio: 'inherit' });
+  const { status } = spawnSync(PYTHON_PATH, ['-m', 'dev.database'], {
+    cwd: SERVER_DIRECTORY,
+    stdio: 'inherit',
+  });
   if (status !== 0) {
     process.exit(1);
   }
@@ -31,15 +36,24 @@ async function startDevelopment() {
     serverAddress,
     bundleUrl: `http://127.0.0.1:${PORTS.previewMetro}/dev/index.bundle?platform=web&dev=true&lazy=false`,
   });
-  console.log(`Preview  ${page.url}\nServer   ${serverAddress}\nMetro    http://127.0.0.1:${PORTS.metro}`);
+  console.log(
+    `Preview  ${page.url}\nServer   ${serverAddress}\nMetro    http://127.0.0.1:${PORTS.metro}`,
+  );
   console.log('Sign-in codes print here. Ctrl-C stops everything.\n');
 
   const startMetro = 'react-native start --host 127.0.0.1 --no-interactive';
   const { result } = concurrently(
     [
-      { name: 'server', command: `.venv/bin/python -m dev.serve --port ${PORTS.server}`, cwd: SERVER_DIRECTORY },
+      {
+        name: 'server',
+        command: `.venv/bin/python -m dev.serve --port ${PORTS.server}`,
+        cwd: SERVER_DIRECTORY,
+      },
       { name: 'metro', command: `${startMetro} --port ${PORTS.metro}` },
-      { name: 'preview', command: `${startMetro} --port ${PORTS.previewMetro} --config dev/metro.config.js` },
+      {
+        name: 'preview',
+        command: `${startMetro} --port ${PORTS.previewMetro} --config dev/metro.config.js`,
+      },
     ],
     { killOthersOn: ['failure', 'success'] },
   );

@@ -7,7 +7,9 @@ const LIMIT_KEYS = ['maxLength', 'maxItems', 'minimum', 'maximum'];
 function getLimits(property) {
   const variants = [property, ...(property.anyOf ?? [])];
   const entries = variants.flatMap(Object.entries);
-  return Object.fromEntries(entries.filter(([key]) => LIMIT_KEYS.includes(key)));
+  return Object.fromEntries(
+    entries.filter(([key]) => LIMIT_KEYS.includes(key)),
+  );
 }
 
 function mapNonEmpty(object, getValue) {

@@ -1,5 +1,6 @@
 """Creates and drops the databases that development, tests and benchmarks use."""
 
+import asyncio
 import os
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -78,3 +79,7 @@ async def delete_all_rows(context: AppContext) -> None:
     deletes = ", ".join(f"d_{name} AS (DELETE FROM {name})" for name in Base.metadata.tables)
     async with context.begin_transaction() as session:
         await session.execute(text(f"WITH {deletes} SELECT 1"))
+
+
+if __name__ == "__main__":
+    asyncio.run(prepare_dev_database())

@@ -9,13 +9,21 @@ export const useCampaigns = () =>
   usePagedQuery({
     key: ['campaign', 'list'],
     changesWith: ['donation'],
-    fetchPage: (page, signal) => api.get('/campaigns', { query: { ...page, limit: CAMPAIGN_PAGE_SIZE }, signal }),
+    fetchPage: (page, signal) =>
+      api.get('/campaigns', {
+        query: { ...page, limit: CAMPAIGN_PAGE_SIZE },
+        signal,
+      }),
   });
 
 export const useCreateCampaign = () =>
-  useApiMutation('campaign', (body: CampaignCreate) => api.post('/campaigns', { body }));
+  useApiMutation('campaign', (body: CampaignCreate) =>
+    api.post('/campaigns', { body }),
+  );
 
 export const useUpdateCampaign = () =>
-  useApiMutation('campaign', ({ id, ...body }: CampaignUpdate & { id: string }) =>
-    api.patch('/campaigns/{id}', { path: { id }, body }),
+  useApiMutation(
+    'campaign',
+    ({ id, ...body }: CampaignUpdate & { id: string }) =>
+      api.patch('/campaigns/{id}', { path: { id }, body }),
   );

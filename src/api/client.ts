@@ -9,7 +9,10 @@ type PathWith<M extends Method> = {
   [P in keyof paths]: paths[P][M] extends undefined ? never : P;
 }[keyof paths];
 
-type ParametersOf<Operation, Location extends 'path' | 'query'> = Operation extends {
+type ParametersOf<
+  Operation,
+  Location extends 'path' | 'query',
+> = Operation extends {
   parameters: { [L in Location]?: infer T };
 }
   ? T
@@ -30,17 +33,23 @@ type Result<Operation> = Operation extends {
   : void;
 
 /** The query parameters of a GET route, such as `QueryOf<'/donations'>`. */
-export type QueryOf<P extends PathWith<'get'>> = NonNullable<ParametersOf<paths[P]['get'], 'query'>>;
+export type QueryOf<P extends PathWith<'get'>> = NonNullable<
+  ParametersOf<paths[P]['get'], 'query'>
+>;
 
 function fillPath(template: string, values: object): string {
   return Object.entries(values).reduce(
-    (path, [name, value]) => path.replace(`{${name}}`, encodeURIComponent(value)),
+    (path, [name, value]) =>
+      path.replace(`{${name}}`, encodeURIComponent(value)),
     template,
   );
 }
 
 function createCaller<M extends Method>(method: M) {
-  return <P extends PathWith<M>>(template: P, options: Options<paths[P][M]> = {}) =>
+  return <P extends PathWith<M>>(
+    template: P,
+    options: Options<paths[P][M]> = {},
+  ) =>
     sendRequest<Result<paths[P][M]>>({
       method,
       url: fillPath(template, options.path ?? {}),
@@ -61,7 +70,10 @@ export const api = {
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
-export async function downloadBytes(url: string, signal?: AbortSignal): Promise<Uint8Array> {
+export async function downloadBytes(
+  url: string,
+  signal?: AbortSignal,
+): Promise<Uint8Array> {
   const buffer = await sendRequest<ArrayBuffer>({
     url,
     responseType: 'arraybuffer',

@@ -3,4 +3,6 @@ import { useApiQuery } from './hooks';
 import { ANY_RESOURCE } from './queryClient';
 
 export const useDashboard = () =>
-  useApiQuery(['dashboard'], signal => api.get('/dashboard', { signal }), { changesWith: [ANY_RESOURCE] });
+  useApiQuery(['dashboard'], signal => api.get('/dashboard', { signal }), {
+    changesWith: [ANY_RESOURCE],
+  });

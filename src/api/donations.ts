@@ -4,26 +4,39 @@ import type { DonationCreate, DonationPage, DonationUpdate } from './schema';
 
 export type LedgerFilter = Omit<QueryOf<'/donations'>, 'cursor' | 'limit'>;
 
-export const getDonationKey = ({ id }: { id: string }) => ['donation', 'detail', id] as const;
+export const getDonationKey = ({ id }: { id: string }) =>
+  ['donation', 'detail', id] as const;
 
-export const getLedgerSource = (filter: LedgerFilter): PagedSource<DonationPage> => ({
+export const getLedgerSource = (
+  filter: LedgerFilter,
+): PagedSource<DonationPage> => ({
   key: ['donation', 'list', filter],
   changesWith: ['donor', 'campaign'],
-  fetchPage: (page, signal) => api.get('/donations', { query: { ...filter, ...page }, signal }),
+  fetchPage: (page, signal) =>
+    api.get('/donations', { query: { ...filter, ...page }, signal }),
 });
 
 export const useDonation = (id: string) =>
-  useApiQuery(getDonationKey({ id }), signal => api.get('/donations/{id}', { path: { id }, signal }), {
-    changesWith: ['donor', 'campaign'],
-  });
+  useApiQuery(
+    getDonationKey({ id }),
+    signal => api.get('/donations/{id}', { path: { id }, signal }),
+    {
+      changesWith: ['donor', 'campaign'],
+    },
+  );
 
 export const useCreateDonation = () =>
-  useApiMutation('donation', (body: DonationCreate) => api.post('/donations', { body }), getDonationKey);
+  useApiMutation(
+    'donation',
+    (body: DonationCreate) => api.post('/donations', { body }),
+    getDonationKey,
+  );
 
 export const useUpdateDonation = () =>
   useApiMutation(
     'donation',
-    ({ id, ...body }: DonationUpdate & { id: string }) => api.patch('/donations/{id}', { path: { id }, body }),
+    ({ id, ...body }: DonationUpdate & { id: string }) =>
+      api.patch('/donations/{id}', { path: { id }, body }),
     getDonationKey,
   );
 

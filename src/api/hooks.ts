@@ -46,12 +46,16 @@ export function usePagedQuery<P extends Page>(source: PagedSource<P>) {
     queryKey: source.key,
     queryFn: ({ pageParam, signal }) => source.fetchPage(pageParam, signal),
     initialPageParam: firstPageParams,
-    getNextPageParam: (page): PageParams | null => (page.nextCursor ? { cursor: page.nextCursor } : null),
+    getNextPageParam: (page): PageParams | null =>
+      page.nextCursor ? { cursor: page.nextCursor } : null,
     meta: { changesWith: source.changesWith },
     enabled: source.enabled,
   });
   const pages = query.data?.pages;
-  const items = useMemo<P['items'] | undefined>(() => pages?.flatMap(page => page.items), [pages]);
+  const items = useMemo<P['items'] | undefined>(
+    () => pages?.flatMap(page => page.items),
+    [pages],
+  );
   return {
     /** Undefined until the first page is known. */
     data: items,

@@ -24,7 +24,9 @@ export function getServerUrl(path: string): string {
 }
 
 export function getAuthHeaders(): Record<string, string> {
-  return connection.token ? { Authorization: `Bearer ${connection.token}` } : {};
+  return connection.token
+    ? { Authorization: `Bearer ${connection.token}` }
+    : {};
 }
 
 /** Sends a request and returns its body. A failure other than cancellation is an `ApiError`. */
@@ -47,7 +49,10 @@ export async function sendRequest<T>(config: AxiosRequestConfig): Promise<T> {
     reportResult(null);
     return response.data;
   } catch (error) {
-    if (!axios.isAxiosError<Partial<ErrorResponse>>(error) || error.code === 'ERR_CANCELED') {
+    if (
+      !axios.isAxiosError<Partial<ErrorResponse>>(error) ||
+      error.code === 'ERR_CANCELED'
+    ) {
       throw error;
     }
     const apiError = convertError(error);
@@ -56,18 +61,36 @@ export async function sendRequest<T>(config: AxiosRequestConfig): Promise<T> {
   }
 }
 
-function convertError({ code, message, response }: AxiosError<Partial<ErrorResponse>>): ApiError {
+function convertError({
+  code,
+  message,
+  response,
+}: AxiosError<Partial<ErrorResponse>>): ApiError {
   if (!response) {
     const isTimeout = code === 'ECONNABORTED' || code === 'ETIMEDOUT';
     return new ApiError(isTimeout ? 'timeout' : 'unreachable', message);
   }
   const { status, data } = response;
   if (data?.code) {
-    return new ApiError(data.code, data.message ?? message, status, data.params);
+    return new ApiError(
+      data.code,
+      data.message ?? message,
+      status,
+      data.params,
+    );
   }
   // The body is not the API's JSON: it comes from a proxy, or was requested as bytes.
-  const codesByStatus = { 401: 'unauthenticated', 403: 'forbidden', 404: 'not_found', 413: 'too_large' } as const;
-  const fallbackCode = GATEWAY_STATUSES.includes(status) ? 'unreachable' : 'unexpected';
-  const entry = Object.entries(codesByStatus).find(([key]) => Number(key) === status);
+  const codesByStatus = {
+    401: 'unauthenticated',
+    403: 'forbidden',
+    404: 'not_found',
+    413: 'too_large',
+  } as const;
+  const fallbackCode = GATEWAY_STATUSES.includes(status)
+    ? 'unreachable'
+    : 'unexpected';
+  const entry = Object.entries(codesByStatus).find(
+    ([key]) => Number(key) === status,
+  );
   return new ApiError(entry?.[1] ?? fallbackCode, message, status);
 }

@@ -20,7 +20,9 @@ export function openLiveSocket(options: Options): () => void {
 
   function connect() {
     let hasReceivedMessage = false;
-    socket = new WebSocket(`${options.serverAddress.replace(/^http/, 'ws')}/live`);
+    socket = new WebSocket(
+      `${options.serverAddress.replace(/^http/, 'ws')}/live`,
+    );
     socket.onopen = () => socket.send(JSON.stringify({ token: options.token }));
     socket.onmessage = message => {
       hasReceivedMessage = true;
@@ -54,7 +56,10 @@ export function openLiveSocket(options: Options): () => void {
 
   function reconnect() {
     disconnect();
-    const delay = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
+    const delay = Math.min(
+      MIN_RECONNECT_DELAY_MS * 2 ** failureCount,
+      MAX_RECONNECT_DELAY_MS,
+    );
     failureCount += 1;
     // The random part spreads the phones' reconnections after a server restart.
     reconnectTimer = setTimeout(connect, delay * (0.5 + Math.random() / 2));

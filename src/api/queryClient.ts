@@ -20,7 +20,8 @@ export function createQueryClient(): QueryClient {
         staleTime: 30_000,
         gcTime: CACHE_LIFETIME_MS,
         retry: (failureCount, error) =>
-          failureCount < 1 && hasErrorCode(error, 'unreachable', 'database_unavailable'),
+          failureCount < 1 &&
+          hasErrorCode(error, 'unreachable', 'database_unavailable'),
       },
       // The default would queue an offline mutation and replay it later.
       mutations: { networkMode: 'always', gcTime: 0 },
@@ -29,16 +30,24 @@ export function createQueryClient(): QueryClient {
 }
 
 /** Refetches the queries whose key starts with one of `resources`, or that change with one. */
-export function invalidateResources(queryClient: QueryClient, resources: string[]): void {
+export function invalidateResources(
+  queryClient: QueryClient,
+  resources: string[],
+): void {
   const isAffected = (query: Query) =>
     resources.includes(ANY_RESOURCE) ||
     [String(query.queryKey[0]), ...(query.meta?.changesWith ?? [])].some(
       resource => resource === ANY_RESOURCE || resources.includes(resource),
     );
 
-  for (const query of queryClient.getQueryCache().findAll({ predicate: isAffected })) {
+  for (const query of queryClient
+    .getQueryCache()
+    .findAll({ predicate: isAffected })) {
     const invalidate = () =>
-      queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true }, { cancelRefetch: false });
+      queryClient.invalidateQueries(
+        { queryKey: query.queryKey, exact: true },
+        { cancelRefetch: false },
+      );
     // A running fetch may predate the change. Cancelling it could starve a slow connection
     // during a stream of changes, so the refetch follows it.
     if (query.state.fetchStatus === 'fetching' && query.promise) {

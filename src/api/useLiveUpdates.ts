@@ -16,14 +16,17 @@ export function useLiveUpdates(serverAddress: string, token: string): void {
     if (!isOnline || !isForeground) {
       return;
     }
-    const batcher = createChangeBatcher(resources => invalidateResources(queryClient, resources));
+    const batcher = createChangeBatcher(resources =>
+      invalidateResources(queryClient, resources),
+    );
     const closeSocket = openLiveSocket({
       serverAddress,
       token,
       onReady: () => invalidateResources(queryClient, [ANY_RESOURCE]),
       onChange: batcher.add,
       // The account's refetch reveals the cause: a revoked session or an unreachable server.
-      onDisconnect: () => queryClient.invalidateQueries({ queryKey: ['account'] }),
+      onDisconnect: () =>
+        queryClient.invalidateQueries({ queryKey: ['account'] }),
     });
     return () => {
       closeSocket();

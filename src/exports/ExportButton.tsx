@@ -15,18 +15,31 @@ export function ExportButton<Row>({ description, ...spec }: Props<Row>) {
   const { t } = useTranslation();
   const startExport = useExport();
   const [isOpen, setIsOpen] = useState(false);
-  const exportAs = (format: ExportFormat) => () => startExport({ ...spec, format });
+  const exportAs = (format: ExportFormat) => () =>
+    startExport({ ...spec, format });
   return (
     <>
-      <IconButton icon={icons.Share} label={t('common.export.action')} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon={icons.Share}
+        label={t('common.export.action')}
+        onPress={() => setIsOpen(true)}
+      />
       <ActionSheet
         title={t('common.export.action')}
         message={description}
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}
         actions={[
-          { icon: icons.FileText, label: t('common.export.csv'), onPress: exportAs('csv') },
-          { icon: icons.FileSpreadsheet, label: t('common.export.xlsx'), onPress: exportAs('xlsx') },
+          {
+            icon: icons.FileText,
+            label: t('common.export.csv'),
+            onPress: exportAs('csv'),
+          },
+          {
+            icon: icons.FileSpreadsheet,
+            label: t('common.export.xlsx'),
+            onPress: exportAs('xlsx'),
+          },
         ]}
       />
     </>

@@ -1,14 +1,29 @@
-import { onlineManager, useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import {
+  onlineManager,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
 import { createContext, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { useAdapters } from '../adapters/context';
 import type { Page } from '../api/hooks';
-import { Button, Sheet, showErrorToast, showToast, Text, useConfirm } from '../components/ui';
+import {
+  Button,
+  Sheet,
+  showErrorToast,
+  showToast,
+  Text,
+  useConfirm,
+} from '../components/ui';
 import { useColors } from '../constants/theme';
 import { useRequiredContext } from '../utils/useRequiredContext';
-import { LedgerChangedError, writeExport, type ExportSpec } from './writeExport';
+import {
+  LedgerChangedError,
+  writeExport,
+  type ExportSpec,
+} from './writeExport';
 
 type StartExport = <Row>(spec: ExportSpec<Row>) => Promise<void>;
 type RunningExport = { rowCount: number; controller: AbortController };
@@ -29,11 +44,15 @@ export function ExportProvider({ children }: PropsWithChildren) {
   const [running, setRunning] = useState<RunningExport | null>(null);
 
   /** Returns `spec` over the cached rows, or null if there are none or the user declines. */
-  async function resolveOfflineSpec<Row>(spec: ExportSpec<Row>): Promise<ExportSpec<Row> | null> {
+  async function resolveOfflineSpec<Row>(
+    spec: ExportSpec<Row>,
+  ): Promise<ExportSpec<Row> | null> {
     if (Array.isArray(spec.rows)) {
       return { ...spec, reconciliation: undefined };
     }
-    const pages = queryClient.getQueryData<InfiniteData<Page<Row>>>(spec.rows.key)?.pages;
+    const pages = queryClient.getQueryData<InfiniteData<Page<Row>>>(
+      spec.rows.key,
+    )?.pages;
     if (!pages) {
       showToast(t('common.export.nothingCached'), { isError: true });
       return null;
@@ -49,11 +68,15 @@ export function ExportProvider({ children }: PropsWithChildren) {
       confirmLabel: t('common.export.partialConfirm'),
       worksOffline: true,
     });
-    return isConfirmed ? { ...cachedSpec, fileName: `${spec.fileName}-partial` } : null;
+    return isConfirmed
+      ? { ...cachedSpec, fileName: `${spec.fileName}-partial` }
+      : null;
   }
 
   const startExport: StartExport = async requestedSpec => {
-    const spec = onlineManager.isOnline() ? requestedSpec : await resolveOfflineSpec(requestedSpec);
+    const spec = onlineManager.isOnline()
+      ? requestedSpec
+      : await resolveOfflineSpec(requestedSpec);
     if (!spec) {
       return;
     }
@@ -61,8 +84,12 @@ export function ExportProvider({ children }: PropsWithChildren) {
     const { signal } = controller;
     setRunning({ rowCount: 0, controller });
     try {
-      const onProgress = (rowCount: number) => setRunning({ rowCount, controller });
-      const writer = await writeExport(files, spec, { signal, onProgress }).finally(() => setRunning(null));
+      const onProgress = (rowCount: number) =>
+        setRunning({ rowCount, controller });
+      const writer = await writeExport(files, spec, {
+        signal,
+        onProgress,
+      }).finally(() => setRunning(null));
       if (!signal.aborted) {
         await writer.share();
       }
@@ -79,12 +106,20 @@ export function ExportProvider({ children }: PropsWithChildren) {
   return (
     <ExportContext value={startExport}>
       {children}
-      <Sheet title={t('common.export.preparing')} isVisible={running !== null} onClose={cancelExport}>
+      <Sheet
+        title={t('common.export.preparing')}
+        isVisible={running !== null}
+        onClose={cancelExport}
+      >
         <ActivityIndicator color={colors.primaryText} size="large" />
         <Text align="center" color="textBody" aria-live="polite">
           {t('common.export.rowCount', { count: running?.rowCount ?? 0 })}
         </Text>
-        <Button label={t('common.cancel')} variant="neutral" onPress={cancelExport} />
+        <Button
+          label={t('common.cancel')}
+          variant="neutral"
+          onPress={cancelExport}
+        />
       </Sheet>
     </ExportContext>
   );

@@ -22,7 +22,10 @@ export function formatCsvRows(rows: Cell[][]): string {
   return rows.map(row => `${row.map(formatCell).join(',')}\r\n`).join('');
 }
 
-export async function createCsvWriter(files: Files, baseName: string): Promise<TableWriter> {
+export async function createCsvWriter(
+  files: Files,
+  baseName: string,
+): Promise<TableWriter> {
   const file = await files.writeText(`${baseName}.csv`, BYTE_ORDER_MARK);
   return {
     appendRows: rows => files.appendText(file, formatCsvRows(rows)),

@@ -30,18 +30,29 @@ export class LedgerChangedError extends Error {}
 type Progress = { signal: AbortSignal; onProgress(rowCount: number): void };
 
 /** Writes all rows. Each page reaches the writer before the next one is fetched. */
-export async function writeExport<Row>(files: Files, spec: ExportSpec<Row>, progress: Progress): Promise<TableWriter> {
+export async function writeExport<Row>(
+  files: Files,
+  spec: ExportSpec<Row>,
+  progress: Progress,
+): Promise<TableWriter> {
   for (let attempt = 1; attempt <= MAX_ATTEMPTS; attempt += 1) {
-    const createWriter = spec.format === 'csv' ? createCsvWriter : createXlsxWriter;
+    const createWriter =
+      spec.format === 'csv' ? createCsvWriter : createXlsxWriter;
     const writer = await createWriter(files, spec.fileName);
     await writer.appendRows([spec.columns.map(column => column.title)]);
     const written = await writePages(writer, spec, progress);
     const expected = await spec.reconciliation?.fetchTotals(progress.signal);
-    if (!expected || (expected.donationCount === written.donationCount && expected.totalAmount === written.totalAmount)) {
+    if (
+      !expected ||
+      (expected.donationCount === written.donationCount &&
+        expected.totalAmount === written.totalAmount)
+    ) {
       return writer;
     }
   }
-  throw new LedgerChangedError(`The rows differed from the server's totals in ${MAX_ATTEMPTS} attempts`);
+  throw new LedgerChangedError(
+    `The rows differed from the server's totals in ${MAX_ATTEMPTS} attempts`,
+  );
 }
 
 async function writePages<Row>(
@@ -56,7 +67,9 @@ async function writePages<Row>(
     const page: Page<Row> = Array.isArray(rows)
       ? { items: rows, nextCursor: null }
       : await rows.fetchPage({ cursor, limit: EXPORT_PAGE_SIZE }, signal);
-    await writer.appendRows(page.items.map(row => columns.map(column => column.getValue(row))));
+    await writer.appendRows(
+      page.items.map(row => columns.map(column => column.getValue(row))),
+    );
     for (const row of page.items) {
       const amount = reconciliation?.getAmount(row) ?? null;
       totals.donationCount += amount === null ? 0 : 1;

@@ -4,7 +4,8 @@ import { utils, write } from 'xlsx/dist/xlsx.mini.min';
 import type { Files } from '../adapters/types';
 import type { Cell, TableWriter } from './columns';
 
-const XLSX_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+const XLSX_MIME =
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const COLUMN_WIDTH = 22;
 
 function buildCell(cell: Cell): CellObject | null {
@@ -18,7 +19,10 @@ function buildCell(cell: Cell): CellObject | null {
 }
 
 /** A workbook is one ZIP file, so its rows stay in memory until `share`. */
-export async function createXlsxWriter(files: Files, baseName: string): Promise<TableWriter> {
+export async function createXlsxWriter(
+  files: Files,
+  baseName: string,
+): Promise<TableWriter> {
   const sheetRows: (CellObject | null)[][] = [];
   return {
     async appendRows(rows) {
@@ -30,8 +34,15 @@ export async function createXlsxWriter(files: Files, baseName: string): Promise<
       const workbook = utils.book_new();
       utils.book_append_sheet(workbook, sheet, 'Nyas');
       // Shared strings are the form that every spreadsheet reads as text.
-      const buffer: ArrayBuffer = write(workbook, { type: 'array', bookSST: true, compression: true });
-      await files.share(await files.writeBytes(`${baseName}.xlsx`, new Uint8Array(buffer)), XLSX_MIME);
+      const buffer: ArrayBuffer = write(workbook, {
+        type: 'array',
+        bookSST: true,
+        compression: true,
+      });
+      await files.share(
+        await files.writeBytes(`${baseName}.xlsx`, new Uint8Array(buffer)),
+        XLSX_MIME,
+      );
     },
   };
 }

@@ -25,8 +25,11 @@ i18next.services.formatter?.add('rupees', formatRupees);
 i18next.services.formatter?.add('grouped', formatNumber);
 
 /** Switches to the first of `preferredLanguages` that the app has, or else to English. */
-export function applyLanguage(preferredLanguages: (string | undefined)[]): void {
-  const language = preferredLanguages.find(code => code && code in resources) ?? 'en';
+export function applyLanguage(
+  preferredLanguages: (string | undefined)[],
+): void {
+  const language =
+    preferredLanguages.find(code => code && code in resources) ?? 'en';
   if (language !== i18next.language) {
     i18next.changeLanguage(language);
   }

@@ -1,4 +1,7 @@
-import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
+import {
+  useDrawerStatus,
+  type DrawerContentComponentProps,
+} from '@react-navigation/drawer';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,12 +9,28 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDashboard } from '../api/dashboard';
-import { Avatar, Column, CountBadge, Icon, Row, Text, Touchable } from '../components/ui';
-import { createStyles, radius, spacing, TOUCH_TARGET } from '../constants/theme';
+import {
+  Avatar,
+  Column,
+  CountBadge,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+} from '../components/ui';
+import {
+  createStyles,
+  radius,
+  spacing,
+  TOUCH_TARGET,
+} from '../constants/theme';
 import { useSession } from '../session/AuthProvider';
 import { useModuleCounts, useModules } from './modules';
 
-export function DrawerContent({ state, navigation }: DrawerContentComponentProps) {
+export function DrawerContent({
+  state,
+  navigation,
+}: DrawerContentComponentProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -20,10 +39,17 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
   const modules = useModules();
   const getCount = useModuleCounts();
   const isOpen = useDrawerStatus() === 'open';
-  const currentName = getFocusedRouteNameFromRoute(state.routes[0] ?? {}) ?? 'Dashboard';
+  const currentName =
+    getFocusedRouteNameFromRoute(state.routes[0] ?? {}) ?? 'Dashboard';
 
   return (
-    <View aria-hidden={!isOpen} style={[styles.drawer, { paddingTop: insets.top, paddingLeft: insets.left }]}>
+    <View
+      aria-hidden={!isOpen}
+      style={[
+        styles.drawer,
+        { paddingTop: insets.top, paddingLeft: insets.left },
+      ]}
+    >
       <Row gap="md" style={styles.profile}>
         <Avatar name={account.name} />
         <Column grow>
@@ -31,27 +57,43 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
             {account.name}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {[t(`common.roles.${account.role}`), trustName].filter(Boolean).join(' · ')}
+            {[t(`common.roles.${account.role}`), trustName]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </Column>
       </Row>
-      <ScrollView role="menu" contentContainerStyle={[styles.items, { paddingBottom: insets.bottom + spacing.sm }]}>
+      <ScrollView
+        role="menu"
+        contentContainerStyle={[
+          styles.items,
+          { paddingBottom: insets.bottom + spacing.sm },
+        ]}
+      >
         {modules.map((module, index) => {
           const label = t(`shell.modules.${module.name}`);
           const count = getCount(module);
           const isSelected = module.name === currentName;
-          const startsGroup = index > 0 && module.group !== modules[index - 1]?.group;
+          const startsGroup =
+            index > 0 && module.group !== modules[index - 1]?.group;
           return (
             <Fragment key={module.name}>
               {startsGroup && module.group && (
-                <Text variant="caption" weight="semibold" color="textSecondary" style={styles.groupTitle}>
+                <Text
+                  variant="caption"
+                  weight="semibold"
+                  color="textSecondary"
+                  style={styles.groupTitle}
+                >
                   {t(`shell.groups.${module.group}`)}
                 </Text>
               )}
               {startsGroup && !module.group && <View style={styles.divider} />}
               <Touchable
                 role="menuitem"
-                aria-label={count ? t('shell.withCount', { label, count }) : label}
+                aria-label={
+                  count ? t('shell.withCount', { label, count }) : label
+                }
                 aria-selected={isSelected}
                 style={[styles.item, isSelected && styles.selectedItem]}
                 onPress={() => {
@@ -60,7 +102,12 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
                 }}
               >
                 <Icon icon={module.icon} color="primaryText" />
-                <Text variant="small" weight={isSelected ? 'semibold' : 'medium'} color={isSelected ? 'primaryText' : 'textBody'} style={styles.label}>
+                <Text
+                  variant="small"
+                  weight={isSelected ? 'semibold' : 'medium'}
+                  color={isSelected ? 'primaryText' : 'textBody'}
+                  style={styles.label}
+                >
                   {label}
                 </Text>
                 <CountBadge count={count} isUrgent={module.isCountUrgent} />
@@ -75,10 +122,23 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
 
 const useStyles = createStyles(colors => ({
   drawer: { flex: 1, backgroundColor: colors.surface },
-  profile: { padding: spacing.lg, borderBottomWidth: 1, borderBottomColor: colors.surfaceMuted },
+  profile: {
+    padding: spacing.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.surfaceMuted,
+  },
   items: { padding: spacing.sm },
-  groupTitle: { paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: 2, textTransform: 'uppercase' },
-  divider: { height: 1, margin: spacing.xs, backgroundColor: colors.surfaceMuted },
+  groupTitle: {
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: 2,
+    textTransform: 'uppercase',
+  },
+  divider: {
+    height: 1,
+    margin: spacing.xs,
+    backgroundColor: colors.surfaceMuted,
+  },
   item: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',

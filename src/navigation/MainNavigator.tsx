@@ -1,6 +1,15 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { createDrawerNavigator, type DrawerContentComponentProps } from '@react-navigation/drawer';
-import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import {
+  createDrawerNavigator,
+  type DrawerContentComponentProps,
+} from '@react-navigation/drawer';
+import type {
+  NavigatorScreenParams,
+  StaticScreenProps,
+} from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { useColors } from '../constants/theme';
@@ -15,15 +24,24 @@ type DrawerParamList = { Modules: NavigatorScreenParams<TabParamList> };
 const Drawer = createDrawerNavigator<DrawerParamList>();
 const Tab = createBottomTabNavigator<TabParamList>();
 
-const renderDrawerContent = (props: DrawerContentComponentProps) => <DrawerContent {...props} />;
+const renderDrawerContent = (props: DrawerContentComponentProps) => (
+  <DrawerContent {...props} />
+);
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
-export function MainNavigator(_: StaticScreenProps<NavigatorScreenParams<DrawerParamList> | undefined>) {
+export function MainNavigator(
+  _: StaticScreenProps<NavigatorScreenParams<DrawerParamList> | undefined>,
+) {
   const { scrim } = useColors();
   return (
     <Drawer.Navigator
       drawerContent={renderDrawerContent}
-      screenOptions={{ headerShown: false, drawerType: 'front', drawerStyle: styles.drawer, overlayColor: scrim }}
+      screenOptions={{
+        headerShown: false,
+        drawerType: 'front',
+        drawerStyle: styles.drawer,
+        overlayColor: scrim,
+      }}
     >
       <Drawer.Screen name="Modules" component={ModuleTabs} />
     </Drawer.Navigator>
@@ -35,10 +53,14 @@ function ModuleTabs() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       {useModules().map(module => (
-        <Tab.Screen key={module.name} name={module.name} component={module.screen} />
+        <Tab.Screen
+          key={module.name}
+          name={module.name}
+          component={module.screen}
+        />
       ))}
     </Tab.Navigator>
   );
 }
 
-const styles = StyleSheet.create({ drawer: { width: '85%', maxWidth: 320 } });
+const styles = StyleSheet.create({ drawer: { width: 304 } });

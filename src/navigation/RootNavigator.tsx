@@ -1,5 +1,10 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { createStaticNavigation, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  createStaticNavigation,
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 
 import { ConfirmProvider } from '../components/ui/ConfirmProvider';
@@ -30,7 +35,11 @@ export function RootNavigator() {
   return (
     <SessionProvider key={session.account.role} session={session}>
       <FeatureProviders>
-        {session.account.name ? <AppNavigation theme={theme} documentTitle={{ enabled: false }} /> : <WelcomeScreen />}
+        {session.account.name ? (
+          <AppNavigation theme={theme} documentTitle={{ enabled: false }} />
+        ) : (
+          <WelcomeScreen />
+        )}
       </FeatureProviders>
     </SessionProvider>
   );
@@ -55,6 +64,11 @@ function useNavigationTheme(): Theme {
   const colors = useColors();
   return {
     ...DefaultTheme,
-    colors: { ...DefaultTheme.colors, background: colors.background, card: colors.surface, border: colors.border },
+    colors: {
+      ...DefaultTheme.colors,
+      background: colors.background,
+      card: colors.surface,
+      border: colors.border,
+    },
   };
 }

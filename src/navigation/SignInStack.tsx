@@ -12,7 +12,10 @@ const Stack = createNativeStackNavigator<SignInParamList>();
 export function SignInStack() {
   const { serverAddress } = useAuth();
   return (
-    <Stack.Navigator initialRouteName={serverAddress ? 'Email' : 'ServerAddress'} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      initialRouteName={serverAddress ? 'Email' : 'ServerAddress'}
+      screenOptions={{ headerShown: false }}
+    >
       <Stack.Screen name="Email" component={EmailScreen} />
       <Stack.Screen name="Code" component={CodeScreen} />
       <Stack.Screen name="AccessDenied" component={AccessDeniedScreen} />

@@ -40,16 +40,72 @@ const MODULES: Omit<Module, 'screen'>[] = [
   { name: 'Dashboard', icon: icons.House },
   { name: 'Donations', icon: icons.IndianRupee, permissions: ['donations'] },
   { name: 'Users', icon: icons.Users, group: 'people', permissions: ['users'] },
-  { name: 'Volunteers', icon: icons.HandHeart, group: 'people', permissions: ['volunteers'], getCount: dashboard => dashboard.pendingVolunteers },
-  { name: 'Inbox', icon: icons.Inbox, group: 'people', permissions: ['inbox'], getCount: dashboard => dashboard.unreadInquiries, isCountUrgent: true },
-  { name: 'Registrations', icon: icons.ClipboardList, group: 'people', permissions: ['registrations'], getCount: dashboard => dashboard.newRegistrations },
-  { name: 'Events', icon: icons.CalendarDays, group: 'programmes', permissions: ['events'] },
-  { name: 'Broadcasts', icon: icons.Bell, group: 'programmes', permissions: ['broadcasts'] },
-  { name: 'Articles', icon: icons.BookOpen, group: 'publishing', permissions: ['publishing'] },
-  { name: 'Comments', icon: icons.MessageSquare, group: 'publishing', permissions: ['comments'], getCount: dashboard => dashboard.pendingComments },
-  { name: 'News', icon: icons.Newspaper, group: 'publishing', permissions: ['publishing'] },
-  { name: 'Gallery', icon: icons.Images, group: 'publishing', permissions: ['publishing'] },
-  { name: 'Impact', icon: icons.Sparkles, group: 'publishing', permissions: ['impact_counters', 'publishing', 'testimonials'], getCount: dashboard => dashboard.pendingTestimonials },
+  {
+    name: 'Volunteers',
+    icon: icons.HandHeart,
+    group: 'people',
+    permissions: ['volunteers'],
+    getCount: dashboard => dashboard.pendingVolunteers,
+  },
+  {
+    name: 'Inbox',
+    icon: icons.Inbox,
+    group: 'people',
+    permissions: ['inbox'],
+    getCount: dashboard => dashboard.unreadInquiries,
+    isCountUrgent: true,
+  },
+  {
+    name: 'Registrations',
+    icon: icons.ClipboardList,
+    group: 'people',
+    permissions: ['registrations'],
+    getCount: dashboard => dashboard.newRegistrations,
+  },
+  {
+    name: 'Events',
+    icon: icons.CalendarDays,
+    group: 'programmes',
+    permissions: ['events'],
+  },
+  {
+    name: 'Broadcasts',
+    icon: icons.Bell,
+    group: 'programmes',
+    permissions: ['broadcasts'],
+  },
+  {
+    name: 'Articles',
+    icon: icons.BookOpen,
+    group: 'publishing',
+    permissions: ['publishing'],
+  },
+  {
+    name: 'Comments',
+    icon: icons.MessageSquare,
+    group: 'publishing',
+    permissions: ['comments'],
+    getCount: dashboard => dashboard.pendingComments,
+  },
+  {
+    name: 'News',
+    icon: icons.Newspaper,
+    group: 'publishing',
+    permissions: ['publishing'],
+  },
+  {
+    name: 'Gallery',
+    icon: icons.Images,
+    group: 'publishing',
+    permissions: ['publishing'],
+  },
+  {
+    name: 'Impact',
+    icon: icons.Sparkles,
+    group: 'publishing',
+    permissions: ['impact_counters', 'publishing', 'testimonials'],
+    getCount: dashboard => dashboard.pendingTestimonials,
+  },
   { name: 'Settings', icon: icons.Settings },
 ];
 
@@ -64,7 +120,12 @@ export const TAB_MODULES_BY_ROLE: Record<Role, ModuleName[]> = {
 /** The modules that the signed-in user may open, in drawer order. */
 export function useModules(): Module[] {
   const { permissions } = useSession().account;
-  return MODULES.filter(module => module.permissions?.some(permission => permissions.includes(permission)) ?? true).flatMap(module => {
+  return MODULES.filter(
+    module =>
+      module.permissions?.some(permission =>
+        permissions.includes(permission),
+      ) ?? true,
+  ).flatMap(module => {
     const screen = SCREENS[module.name];
     return screen ? [{ ...module, screen }] : [];
   });

@@ -16,20 +16,29 @@ export class EncryptedStore {
     return this.enqueue(async () => {
       const { storage, cipher } = this.adapters;
       const storageKeys = await listStorageKeys(this.adapters, this.namespace);
-      const values = await Promise.all(storageKeys.map(key => storage.getItem(key)));
-      return values.flatMap(value => (value ? [JSON.parse(cipher.decrypt(this.encryptionKey, value))] : []));
+      const values = await Promise.all(
+        storageKeys.map(key => storage.getItem(key)),
+      );
+      return values.flatMap(value =>
+        value ? [JSON.parse(cipher.decrypt(this.encryptionKey, value))] : [],
+      );
     });
   }
 
   set(key: string, value: unknown): Promise<void> {
     const { storage, cipher } = this.adapters;
     return this.enqueue(() =>
-      storage.setItem(this.getStorageKey(key), cipher.encrypt(this.encryptionKey, JSON.stringify(value))),
+      storage.setItem(
+        this.getStorageKey(key),
+        cipher.encrypt(this.encryptionKey, JSON.stringify(value)),
+      ),
     );
   }
 
   remove(key: string): Promise<void> {
-    return this.enqueue(() => this.adapters.storage.removeItem(this.getStorageKey(key)));
+    return this.enqueue(() =>
+      this.adapters.storage.removeItem(this.getStorageKey(key)),
+    );
   }
 
   clear(): Promise<void> {
@@ -48,11 +57,19 @@ export class EncryptedStore {
   }
 }
 
-async function listStorageKeys({ storage }: StoreAdapters, namespace: string): Promise<string[]> {
-  return (await storage.getAllKeys()).filter(key => key.startsWith(`${namespace}:`));
+async function listStorageKeys(
+  { storage }: StoreAdapters,
+  namespace: string,
+): Promise<string[]> {
+  return (await storage.getAllKeys()).filter(key =>
+    key.startsWith(`${namespace}:`),
+  );
 }
 
-export async function clearNamespace(adapters: StoreAdapters, namespace: string): Promise<void> {
+export async function clearNamespace(
+  adapters: StoreAdapters,
+  namespace: string,
+): Promise<void> {
   const storageKeys = await listStorageKeys(adapters, namespace);
   await Promise.all(storageKeys.map(key => adapters.storage.removeItem(key)));
 }

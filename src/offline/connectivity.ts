@@ -10,16 +10,22 @@ const PROBE_TIMEOUT_MS = 8000;
 const PROBE_INTERVAL_MS = 5000;
 
 export function useIsOnline(): boolean {
-  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  return useSyncExternalStore(onlineManager.subscribe, () =>
+    onlineManager.isOnline(),
+  );
 }
 
 export function useIsForeground(): boolean {
-  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  return useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
 }
 
 export async function isServerHealthy(serverAddress: string): Promise<boolean> {
   try {
-    const { data } = await axios.get(`${serverAddress}/health`, { timeout: PROBE_TIMEOUT_MS });
+    const { data } = await axios.get(`${serverAddress}/health`, {
+      timeout: PROBE_TIMEOUT_MS,
+    });
     return data?.status === 'ok';
   } catch {
     return false;
@@ -27,7 +33,10 @@ export async function isServerHealthy(serverAddress: string): Promise<boolean> {
 }
 
 /** Drives React Query's online and focus state until `stop` is called. */
-export function startConnectivityMonitor(network: Network, serverAddress: string) {
+export function startConnectivityMonitor(
+  network: Network,
+  serverAddress: string,
+) {
   let hasNetwork = true;
   let isProbing = false;
   let isStopped = false;

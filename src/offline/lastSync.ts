@@ -14,8 +14,14 @@ export async function loadLastSyncTime(storage: KeyValueStore): Promise<void> {
   lastSyncTime = Number(await storage.getItem(STORAGE_KEY)) || null;
 }
 
-export async function recordSync(storage: KeyValueStore, now: Date): Promise<void> {
-  if (lastSyncTime === null || Math.abs(now.getTime() - lastSyncTime) >= SAVE_INTERVAL_MS) {
+export async function recordSync(
+  storage: KeyValueStore,
+  now: Date,
+): Promise<void> {
+  if (
+    lastSyncTime === null ||
+    Math.abs(now.getTime() - lastSyncTime) >= SAVE_INTERVAL_MS
+  ) {
     lastSyncTime = now.getTime();
     await storage.setItem(STORAGE_KEY, String(lastSyncTime));
   }

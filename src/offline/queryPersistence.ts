@@ -1,5 +1,10 @@
 /** Keeps recent query results in an encrypted store, one row each, for offline use. */
-import { hydrate, type DehydratedState, type Query, type QueryClient } from '@tanstack/react-query';
+import {
+  hydrate,
+  type DehydratedState,
+  type Query,
+  type QueryClient,
+} from '@tanstack/react-query';
 
 import type { EncryptedStore } from './EncryptedStore';
 
@@ -23,7 +28,9 @@ export class QueryPersistence {
 
   async restore(): Promise<void> {
     const queries = await this.store.getAll<StoredQuery>();
-    queries.sort((first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt);
+    queries.sort(
+      (first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt,
+    );
     for (const query of queries) {
       this.lengthByHash.set(query.queryHash, JSON.stringify(query).length);
     }
@@ -40,11 +47,20 @@ export class QueryPersistence {
     });
   }
 
-  private async saveQuery({ queryKey, queryHash, state }: Query): Promise<void> {
+  private async saveQuery({
+    queryKey,
+    queryHash,
+    state,
+  }: Query): Promise<void> {
     const storedQuery: StoredQuery = {
       queryKey,
       queryHash,
-      state: { ...state, data: keepFirstPages(state.data), isInvalidated: true },
+      dehydratedAt: state.dataUpdatedAt,
+      state: {
+        ...state,
+        data: keepFirstPages(state.data),
+        isInvalidated: true,
+      },
     };
     const length = JSON.stringify(storedQuery).length;
     this.lengthByHash.delete(queryHash);
@@ -52,11 +68,17 @@ export class QueryPersistence {
       return this.store.remove(queryHash);
     }
     this.lengthByHash.set(queryHash, length);
-    await Promise.all([this.store.set(queryHash, storedQuery), ...this.evictOldest()]);
+    await Promise.all([
+      this.store.set(queryHash, storedQuery),
+      ...this.evictOldest(),
+    ]);
   }
 
   private evictOldest(): Promise<void>[] {
-    let totalLength = [...this.lengthByHash.values()].reduce((sum, length) => sum + length, 0);
+    let totalLength = [...this.lengthByHash.values()].reduce(
+      (sum, length) => sum + length,
+      0,
+    );
     const removals = [];
     for (const [queryHash, length] of this.lengthByHash) {
       if (totalLength <= MAX_CACHE_LENGTH) {
@@ -71,7 +93,8 @@ export class QueryPersistence {
 }
 
 function keepFirstPages(data: unknown): unknown {
-  const isPaged = data instanceof Object && 'pages' in data && 'pageParams' in data;
+  const isPaged =
+    data instanceof Object && 'pages' in data && 'pageParams' in data;
   if (isPaged && Array.isArray(data.pages) && Array.isArray(data.pageParams)) {
     return {
       pages: data.pages.slice(0, MAX_STORED_PAGES),

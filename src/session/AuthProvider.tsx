@@ -1,10 +1,20 @@
-import { createContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 
 import { useAdapters } from '../adapters/context';
 import type { Permission } from '../api/schema';
 import { configureDates } from '../utils/dates';
 import { useRequiredContext } from '../utils/useRequiredContext';
-import { SessionController, type ActiveSession, type AuthState } from './SessionController';
+import {
+  SessionController,
+  type ActiveSession,
+  type AuthState,
+} from './SessionController';
 
 export type AppConfig = {
   /** Empty makes the app ask for an address on first launch. */
@@ -16,19 +26,29 @@ type Auth = AuthState & { config: AppConfig; controller: SessionController };
 
 const AuthContext = createContext<Auth | null>(null);
 
-export function AuthProvider({ config, children }: PropsWithChildren<{ config: AppConfig }>) {
+export function AuthProvider({
+  config,
+  children,
+}: PropsWithChildren<{ config: AppConfig }>) {
   const adapters = useAdapters();
   const [state, setState] = useState<AuthState | null>(null);
   const [startError, setStartError] = useState<Error | null>(null);
-  const [controller] = useState(() => new SessionController(adapters, setState));
+  const [controller] = useState(
+    () => new SessionController(adapters, setState),
+  );
 
   useEffect(() => {
     configureDates({ getNow: adapters.device.getNow });
-    controller.start(config.defaultServerAddress).then(adapters.device.hideSplash, setStartError);
+    controller
+      .start(config.defaultServerAddress)
+      .then(adapters.device.hideSplash, setStartError);
     return () => controller.stop();
   }, [adapters, config, controller]);
 
-  const auth = useMemo(() => state && { ...state, config, controller }, [state, config, controller]);
+  const auth = useMemo(
+    () => state && { ...state, config, controller },
+    [state, config, controller],
+  );
   if (startError) {
     throw startError;
   }

@@ -1,4 +1,10 @@
-import { createContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 
 import { useAdapters } from '../adapters/context';
 import { applyLanguage } from '../i18n';
@@ -7,7 +13,10 @@ import { useRequiredContext } from '../utils/useRequiredContext';
 const STORAGE_KEY = 'preferences';
 
 type Values = Record<string, string>;
-type Preferences = { values: Values; setValue(name: string, value: string): void };
+type Preferences = {
+  values: Values;
+  setValue(name: string, value: string): void;
+};
 
 const PreferencesContext = createContext<Preferences | null>(null);
 
@@ -41,7 +50,11 @@ export function PreferencesProvider({ children }: PropsWithChildren) {
     [values, storage, device],
   );
 
-  return preferences && <PreferencesContext value={preferences}>{children}</PreferencesContext>;
+  return (
+    preferences && (
+      <PreferencesContext value={preferences}>{children}</PreferencesContext>
+    )
+  );
 }
 
 /** Like `useState`, but remembered across launches. The first choice is the default. */
@@ -49,7 +62,10 @@ export function usePreference<T extends string>(
   name: string,
   choices: readonly [T, ...T[]],
 ): [T, (value: T) => void] {
-  const { values, setValue } = useRequiredContext(PreferencesContext, 'PreferencesProvider');
+  const { values, setValue } = useRequiredContext(
+    PreferencesContext,
+    'PreferencesProvider',
+  );
   const value = choices.find(choice => choice === values[name]) ?? choices[0];
   return [value, newValue => setValue(name, newValue)];
 }

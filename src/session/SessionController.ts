@@ -7,8 +7,15 @@ import { setConnection } from '../api/http';
 import { createQueryClient } from '../api/queryClient';
 import type { AccountRead } from '../api/schema';
 import { startConnectivityMonitor } from '../offline/connectivity';
-import { getLastSyncTime, loadLastSyncTime, recordSync } from '../offline/lastSync';
-import { CACHE_LIFETIME_MS, QueryPersistence } from '../offline/queryPersistence';
+import {
+  getLastSyncTime,
+  loadLastSyncTime,
+  recordSync,
+} from '../offline/lastSync';
+import {
+  CACHE_LIFETIME_MS,
+  QueryPersistence,
+} from '../offline/queryPersistence';
 import { configureDates } from '../utils/dates';
 import * as storedSession from './storedSession';
 
@@ -26,7 +33,11 @@ export type AuthState = {
 
 /** Owns the connection, the cache and the stored session through sign-in and sign-out. */
 export class SessionController {
-  private state: AuthState = { serverAddress: '', session: null, wasSessionRevoked: false };
+  private state: AuthState = {
+    serverAddress: '',
+    session: null,
+    wasSessionRevoked: false,
+  };
   private stopMonitor = () => {};
   private stopPersistence = () => {};
 
@@ -41,8 +52,13 @@ export class SessionController {
     if (session) {
       await this.openSession(session);
     } else {
-      const serverAddress = await storedSession.loadServerAddress(this.adapters);
-      this.connect({ ...this.state, serverAddress: serverAddress ?? defaultServerAddress });
+      const serverAddress = await storedSession.loadServerAddress(
+        this.adapters,
+      );
+      this.connect({
+        ...this.state,
+        serverAddress: serverAddress ?? defaultServerAddress,
+      });
     }
   }
 
@@ -78,7 +94,11 @@ export class SessionController {
     if (!session) {
       return;
     }
-    const updatedSession = { serverAddress: session.serverAddress, token: session.token, account };
+    const updatedSession = {
+      serverAddress: session.serverAddress,
+      token: session.token,
+      account,
+    };
     if (account.role === session.account.role) {
       configureDates({ timeZone: account.timeZone });
       this.setState({ ...this.state, session: { ...session, account } });
@@ -96,7 +116,10 @@ export class SessionController {
     }
   }
 
-  private async reopenWithoutCache(session: ActiveSession, updatedSession: storedSession.StoredSession) {
+  private async reopenWithoutCache(
+    session: ActiveSession,
+    updatedSession: storedSession.StoredSession,
+  ) {
     this.stopPersistence();
     await storedSession.eraseCachedData(this.adapters, session.stores);
     if (this.state.session?.token === session.token) {
@@ -107,11 +130,19 @@ export class SessionController {
 
   private isCacheExpired(): boolean {
     const lastSyncTime = getLastSyncTime();
-    return lastSyncTime !== null && this.adapters.device.getNow().getTime() - lastSyncTime > CACHE_LIFETIME_MS;
+    return (
+      lastSyncTime !== null &&
+      this.adapters.device.getNow().getTime() - lastSyncTime > CACHE_LIFETIME_MS
+    );
   }
 
-  private async openSession(session: storedSession.StoredSession): Promise<void> {
-    const stores = await storedSession.openAccountStores(this.adapters, session);
+  private async openSession(
+    session: storedSession.StoredSession,
+  ): Promise<void> {
+    const stores = await storedSession.openAccountStores(
+      this.adapters,
+      session,
+    );
     if (this.isCacheExpired()) {
       await storedSession.eraseCachedData(this.adapters, stores);
     }
@@ -129,7 +160,10 @@ export class SessionController {
     });
   }
 
-  private async closeSession(session: ActiveSession, wasSessionRevoked: boolean): Promise<void> {
+  private async closeSession(
+    session: ActiveSession,
+    wasSessionRevoked: boolean,
+  ): Promise<void> {
     this.closeCache();
     this.connect({ ...this.state, session: null, wasSessionRevoked });
     await storedSession.eraseSession(this.adapters, session.stores);
@@ -143,7 +177,10 @@ export class SessionController {
   private connect(state: AuthState): void {
     const { serverAddress, session } = state;
     this.stopMonitor();
-    const monitor = startConnectivityMonitor(this.adapters.network, serverAddress);
+    const monitor = startConnectivityMonitor(
+      this.adapters.network,
+      serverAddress,
+    );
     this.stopMonitor = monitor.stop;
     setConnection({
       serverAddress,
@@ -162,7 +199,10 @@ export class SessionController {
   private handleAnswer(session: ActiveSession, error: ApiError | null): void {
     if (error === null) {
       recordSync(this.adapters.storage, this.adapters.device.getNow());
-    } else if (error.code === 'unauthenticated' || error.code === 'access_not_granted') {
+    } else if (
+      error.code === 'unauthenticated' ||
+      error.code === 'access_not_granted'
+    ) {
       this.closeSession(session, true);
     } else if (error.code === 'forbidden') {
       session.queryClient.invalidateQueries({ queryKey: ['account'] });

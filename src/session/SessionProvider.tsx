@@ -7,7 +7,10 @@ import { useIsForeground } from '../offline/connectivity';
 import { SessionContext, useAuth, useSession } from './AuthProvider';
 import type { ActiveSession } from './SessionController';
 
-export function SessionProvider({ session, children }: PropsWithChildren<{ session: ActiveSession }>) {
+export function SessionProvider({
+  session,
+  children,
+}: PropsWithChildren<{ session: ActiveSession }>) {
   return (
     <SessionContext value={session}>
       <QueryClientProvider client={session.queryClient}>

@@ -13,6 +13,10 @@ export async function requestChallenge(email: string): Promise<Challenge> {
       throw error;
     }
     const { challengeId, codeLength } = error.params;
-    return { challengeId: String(challengeId), codeLength: Number(codeLength), isMailSent: false };
+    return {
+      challengeId: String(challengeId),
+      codeLength: Number(codeLength),
+      isMailSent: false,
+    };
   }
 }

@@ -25,7 +25,13 @@ export function formatDay(date: string): string {
     [today]: t('common.today'),
     [shiftDate(today, 1)]: t('common.tomorrow'),
   };
-  return names[date] ?? formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : undefined);
+  return (
+    names[date] ??
+    formatDate(
+      date,
+      date.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : undefined,
+    )
+  );
 }
 
 /** Formats an `HH:mm` time: "6:30 pm". */
@@ -59,7 +65,10 @@ export function formatTimeAgo(instant: string): string {
   if (age > WEEK_MS) {
     return formatDay(splitInstant(instant).date);
   }
-  return formatDistanceStrict(new Date(instant), now, { addSuffix: true, locale: getLocale() });
+  return formatDistanceStrict(new Date(instant), now, {
+    addSuffix: true,
+    locale: getLocale(),
+  });
 }
 
 /** "2026-27" */

@@ -23,9 +23,14 @@ function createZoneFormat(timeZone: string) {
   });
 }
 
-export function configureDates(options: { timeZone?: string; getNow?: () => Date }): void {
+export function configureDates(options: {
+  timeZone?: string;
+  getNow?: () => Date;
+}): void {
   getNow = options.getNow ?? getNow;
-  zoneFormat = options.timeZone ? createZoneFormat(options.timeZone) : zoneFormat;
+  zoneFormat = options.timeZone
+    ? createZoneFormat(options.timeZone)
+    : zoneFormat;
 }
 
 export function getCurrentInstant(): Date {
@@ -35,17 +40,26 @@ export function getCurrentInstant(): Date {
 /** Returns the trust's calendar date and clock time at `instant`. */
 export function splitInstant(instant: Instant): { date: string; time: string } {
   // Hermes formats in any zone, but does not report a zone's offset on both platforms.
-  const [day, month, year, hour, minute] = zoneFormat.format(new Date(instant)).split(/\D+/);
-  return { date: `${year}-${month}-${day}`, time: `${hour === '24' ? '00' : hour}:${minute}` };
+  const [day, month, year, hour, minute] = zoneFormat
+    .format(new Date(instant))
+    .split(/\D+/);
+  return {
+    date: `${year}-${month}-${day}`,
+    time: `${hour === '24' ? '00' : hour}:${minute}`,
+  };
 }
 
 /** Returns the instant at which the trust's calendar and clock show `date` and `time`. */
 export function joinInstant(date: string, time: string): string {
-  const readAsUtc = (local: { date: string; time: string }) => Date.parse(`${local.date}T${local.time}:00Z`);
-  const getOffset = (instant: number) => readAsUtc(splitInstant(instant)) - instant;
+  const readAsUtc = (local: { date: string; time: string }) =>
+    Date.parse(`${local.date}T${local.time}:00Z`);
+  const getOffset = (instant: number) =>
+    readAsUtc(splitInstant(instant)) - instant;
   const localTime = readAsUtc({ date, time });
   // The second lookup corrects the offset when a daylight saving change lies in between.
-  return new Date(localTime - getOffset(localTime - getOffset(localTime))).toISOString();
+  return new Date(
+    localTime - getOffset(localTime - getOffset(localTime)),
+  ).toISOString();
 }
 
 export function getToday(): string {
@@ -53,7 +67,10 @@ export function getToday(): string {
 }
 
 /** Applies a date-fns function to a date: `transformDate(date, startOfMonth)`. */
-export function transformDate(date: string, transform: (day: Date) => Date): string {
+export function transformDate(
+  date: string,
+  transform: (day: Date) => Date,
+): string {
   return format(transform(parseISO(date)), 'yyyy-MM-dd');
 }
 
@@ -67,6 +84,9 @@ export function getTaxYear(date: string): number {
   return date.slice(5) >= '04-01' ? year : year - 1;
 }
 
-export function getTaxYearRange(taxYear: number): { dateFrom: string; dateTo: string } {
+export function getTaxYearRange(taxYear: number): {
+  dateFrom: string;
+  dateTo: string;
+} {
   return { dateFrom: `${taxYear}-04-01`, dateTo: `${taxYear + 1}-03-31` };
 }

@@ -1,9 +1,12 @@
 const DEVANAGARI_ZERO = 0x0966;
 // Digits without separators, with lakh grouping (1,00,001) or with thousands grouping (100,001).
-const RUPEES_PATTERN = /^(\d+|\d{1,2}(?:,\d{2})*,\d{3}|\d{1,3}(?:,\d{3})+)(?:\.(\d{0,2}))?$/;
+const RUPEES_PATTERN =
+  /^(\d+|\d{1,2}(?:,\d{2})*,\d{3}|\d{1,3}(?:,\d{3})+)(?:\.(\d{0,2}))?$/;
 
 export function normalizeDigits(text: string): string {
-  return text.replace(/[०-९]/g, digit => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
+  return text.replace(/[०-९]/g, digit =>
+    String(digit.charCodeAt(0) - DEVANAGARI_ZERO),
+  );
 }
 
 /** Groups an integer in the Indian way: "1,00,001". */
@@ -31,7 +34,11 @@ export function formatRupees(paise: number): string {
 
 /** Returns typed rupees as paise, or null if `text` is not unambiguously an amount. */
 export function parseRupees(text: string): number | null {
-  const digits = normalizeDigits(text).trim().replace(/^(₹|rs\.?|inr)\s*|\s*\/-$/gi, '');
+  const digits = normalizeDigits(text)
+    .trim()
+    .replace(/^(₹|rs\.?|inr)\s*|\s*\/-$/gi, '');
   const [, rupees, fraction = ''] = RUPEES_PATTERN.exec(digits) ?? [];
-  return rupees ? Number(rupees.replace(/,/g, '') + fraction.padEnd(2, '0')) : null;
+  return rupees
+    ? Number(rupees.replace(/,/g, '') + fraction.padEnd(2, '0'))
+    : null;
 }

@@ -1,8 +1,21 @@
 import { endOfMonth } from 'date-fns/endOfMonth';
 
-import { getTaxYear, getTaxYearRange, getToday, shiftDate, transformDate } from './dates';
+import {
+  getTaxYear,
+  getTaxYearRange,
+  getToday,
+  shiftDate,
+  transformDate,
+} from './dates';
 
-export const PERIOD_NAMES = ['today', 'thisMonth', 'lastMonth', 'thisTaxYear', 'lastTaxYear', 'allTime'] as const;
+export const PERIOD_NAMES = [
+  'today',
+  'thisMonth',
+  'lastMonth',
+  'thisTaxYear',
+  'lastTaxYear',
+  'allTime',
+] as const;
 
 export type DateRange = { dateFrom?: string; dateTo?: string };
 export type PeriodName = (typeof PERIOD_NAMES)[number];
@@ -10,7 +23,10 @@ export type PeriodName = (typeof PERIOD_NAMES)[number];
 export type Period = PeriodName | Required<DateRange>;
 
 function getMonthRange(date: string): Required<DateRange> {
-  return { dateFrom: `${date.slice(0, 7)}-01`, dateTo: transformDate(date, endOfMonth) };
+  return {
+    dateFrom: `${date.slice(0, 7)}-01`,
+    dateTo: transformDate(date, endOfMonth),
+  };
 }
 
 export function getPeriodRange(period: Period): DateRange {

@@ -19,5 +19,10 @@ export type ModuleName =
 /** Returns the function that closes any pushed screens and shows a module. */
 export function useOpenModule(): (name: ModuleName) => void {
   const navigation = useNavigation();
-  return name => navigation.navigate('Main', { screen: 'Modules', params: { screen: name } }, { pop: true });
+  return name =>
+    navigation.navigate(
+      'Main',
+      { screen: 'Modules', params: { screen: name } },
+      { pop: true },
+    );
 }

@@ -1,6 +1,9 @@
 import { use, type Context } from 'react';
 
-export function useRequiredContext<T>(context: Context<T | null>, providerName: string): T {
+export function useRequiredContext<T>(
+  context: Context<T | null>,
+  providerName: string,
+): T {
   const value = use(context);
   if (value === null) {
     throw new Error(`The component is rendered outside ${providerName}`);

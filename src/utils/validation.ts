@@ -28,14 +28,24 @@ export function buildOptionalText(limits: TextLimits) {
   return buildText(limits).transform(convertBlankToNull);
 }
 
-function buildNumber(parse: (text: string) => number | null, reason: string, limits: Required<NumberLimits>) {
+function buildNumber(
+  parse: (text: string) => number | null,
+  reason: string,
+  limits: Required<NumberLimits>,
+) {
   return z
     .string()
     .trim()
     .refine(text => text === '' || parse(text) !== null, reason)
     .transform(parse)
-    .refine(value => value === null || value >= limits.minimum, 'greater_than_equal')
-    .refine(value => value === null || value <= limits.maximum, 'less_than_equal');
+    .refine(
+      value => value === null || value >= limits.minimum,
+      'greater_than_equal',
+    )
+    .refine(
+      value => value === null || value <= limits.maximum,
+      'less_than_equal',
+    );
 }
 
 /** Typed rupees become paise, and empty text becomes null. */

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { fill, openModule, press, renderApp, server, setConnected } from '../../support/app';
+import {
+  fill,
+  openModule,
+  press,
+  renderApp,
+  server,
+  setConnected,
+} from '../../support/app';
 
 let admin;
 
@@ -34,7 +41,9 @@ test('a refused form shows the reason and keeps what was typed', async () => {
   await fill('Title', 'annadanam');
   await press('Save');
 
-  expect(await screen.findByText(/already a campaign called/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/already a campaign called/),
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('annadanam');
 });
 
@@ -49,11 +58,19 @@ test('closing a changed form asks before discarding it', async () => {
 });
 
 test('a donation from another phone raises the progress without a refresh', async () => {
-  const campaign = await admin.post('/campaigns', { title: 'Roof', target: 1000_00 });
+  const campaign = await admin.post('/campaigns', {
+    title: 'Roof',
+    target: 1000_00,
+  });
   await openCampaigns();
   await screen.findByText('0%');
 
-  await admin.post('/donations', { donorName: 'Anita', amount: 500_00, method: 'upi', campaignId: campaign.id });
+  await admin.post('/donations', {
+    donorName: 'Anita',
+    amount: 500_00,
+    method: 'upi',
+    campaignId: campaign.id,
+  });
 
   expect(await screen.findByText('50%')).toBeOnTheScreen();
 });

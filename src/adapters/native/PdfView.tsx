@@ -5,8 +5,15 @@ import type { PdfViewProps } from '../types';
 
 export function PdfView({ file, onError }: PdfViewProps) {
   return (
-    <Pdf source={{ uri: `file://${file.path}` }} trustAllCerts={false} onError={onError} style={styles.pdf} />
+    <Pdf
+      source={{ uri: `file://${file.path}` }}
+      trustAllCerts={false}
+      onError={onError}
+      style={styles.pdf}
+    />
   );
 }
 
-const styles = StyleSheet.create({ pdf: { flex: 1, backgroundColor: 'transparent' } });
+const styles = StyleSheet.create({
+  pdf: { flex: 1, backgroundColor: 'transparent' },
+});

@@ -19,17 +19,34 @@ export const cipher: Cipher = {
 
   encrypt(key, text) {
     const nonce = randomBytes(NONCE_BYTES);
-    const encryptor = createCipheriv(ALGORITHM, Buffer.from(key, 'base64'), nonce);
-    const parts = [encryptor.update(Buffer.from(text, 'utf8')), encryptor.final()];
-    return Buffer.concat([nonce, encryptor.getAuthTag(), ...parts]).toString('base64');
+    const encryptor = createCipheriv(
+      ALGORITHM,
+      Buffer.from(key, 'base64'),
+      nonce,
+    );
+    const parts = [
+      encryptor.update(Buffer.from(text, 'utf8')),
+      encryptor.final(),
+    ];
+    return Buffer.concat([nonce, encryptor.getAuthTag(), ...parts]).toString(
+      'base64',
+    );
   },
 
   decrypt(key, encrypted) {
     const bytes = Buffer.from(encrypted, 'base64');
-    const copyBytes = (start: number, end?: number) => Buffer.from(bytes.subarray(start, end));
-    const decryptor = createDecipheriv(ALGORITHM, Buffer.from(key, 'base64'), copyBytes(0, NONCE_BYTES));
+    const copyBytes = (start: number, end?: number) =>
+      Buffer.from(bytes.subarray(start, end));
+    const decryptor = createDecipheriv(
+      ALGORITHM,
+      Buffer.from(key, 'base64'),
+      copyBytes(0, NONCE_BYTES),
+    );
     decryptor.setAuthTag(copyBytes(NONCE_BYTES, NONCE_BYTES + TAG_BYTES));
-    const parts = [decryptor.update(copyBytes(NONCE_BYTES + TAG_BYTES)), decryptor.final()];
+    const parts = [
+      decryptor.update(copyBytes(NONCE_BYTES + TAG_BYTES)),
+      decryptor.final(),
+    ];
     return Buffer.concat(parts).toString('utf8');
   },
 

@@ -9,7 +9,14 @@ import type { DatePicker, DatePickerProps } from '../types';
 // without a daylight saving change.
 const TIME_REFERENCE_DATE = '2001-01-15';
 
-function DatePickerView({ mode, value, minimumDate, maximumDate, onChange, onDismiss }: DatePickerProps) {
+function DatePickerView({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+  onDismiss,
+}: DatePickerProps) {
   const date = useMemo(
     () => parseISO(mode === 'date' ? value : `${TIME_REFERENCE_DATE}T${value}`),
     [mode, value],
@@ -22,7 +29,9 @@ function DatePickerView({ mode, value, minimumDate, maximumDate, onChange, onDis
       value={date}
       minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
       maximumDate={maximumDate ? parseISO(`${maximumDate}T23:59`) : undefined}
-      onValueChange={(_, picked) => onChange(format(picked, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm'))}
+      onValueChange={(_, picked) =>
+        onChange(format(picked, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm'))
+      }
       onDismiss={onDismiss}
     />
   );

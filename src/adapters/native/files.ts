@@ -9,7 +9,11 @@ const { fs } = BlobUtil;
 // react-native-share's file provider exposes the cache directory only.
 const DIRECTORY = `${fs.dirs.CacheDir}/documents`;
 
-async function writeFile(name: string, content: string, encoding: 'utf8' | 'base64'): Promise<LocalFile> {
+async function writeFile(
+  name: string,
+  content: string,
+  encoding: 'utf8' | 'base64',
+): Promise<LocalFile> {
   // The name becomes part of a file:// URL, so it keeps only characters that need no escaping.
   const safeName = name.replace(/[^\w.-]+/g, '-');
   const path = `${DIRECTORY}/${safeName}`;
@@ -25,7 +29,11 @@ export const files: Files = {
     await fs.appendFile(file.path, text, 'utf8');
   },
   async share(file, mime) {
-    await Share.open({ url: `file://${file.path}`, type: mime, failOnCancel: false });
+    await Share.open({
+      url: `file://${file.path}`,
+      type: mime,
+      failOnCancel: false,
+    });
   },
   async print(file) {
     await RNPrint.print({ filePath: file.path, jobName: file.name });

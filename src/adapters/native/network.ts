@@ -7,5 +7,6 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const network: Network = {
   // `isConnected` is null while the state is unknown.
-  subscribe: listener => NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+  subscribe: listener =>
+    NetInfo.addEventListener(state => listener(state.isConnected !== false)),
 };

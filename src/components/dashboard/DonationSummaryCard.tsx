@@ -25,11 +25,19 @@ export function DonationSummaryCard({ summary }: { summary: DonationSummary }) {
     <Touchable style={styles.card} onPress={() => openModule('Donations')}>
       <Row justify="space-between">
         <Text variant="small" weight="medium" color="onFill">
-          {t('dashboard.monthTitle', { month: formatDate(summaryDate, 'MMMM') })}
+          {t('dashboard.monthTitle', {
+            month: formatDate(summaryDate, 'MMMM'),
+          })}
         </Text>
         <Icon icon={icons.ChevronRight} color="onFill" />
       </Row>
-      <Text variant="display" color="onFill" isNumeric numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="display"
+        color="onFill"
+        isNumeric
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {formatRupees(summary.monthAmount)}
       </Text>
       <Row align="flex-end">
@@ -40,12 +48,27 @@ export function DonationSummaryCard({ summary }: { summary: DonationSummary }) {
           <Text variant="small" color="onFill">
             {summaryDate === getToday()
               ? t('dashboard.todayAmount', { amount: summary.todayAmount })
-              : t('dashboard.dayAmount', { amount: summary.todayAmount, date: formatDate(summaryDate, 'd MMM') })}
+              : t('dashboard.dayAmount', {
+                  amount: summary.todayAmount,
+                  date: formatDate(summaryDate, 'd MMM'),
+                })}
           </Text>
         </Column>
         <Row aria-hidden gap="xs" align="flex-end">
           {recentDays.map(({ date, totalAmount }) => (
-            <View key={date} style={[styles.bar, date === summaryDate && styles.lastBar, { height: Math.max(MIN_BAR_HEIGHT, (totalAmount / maxAmount) * CHART_HEIGHT) }]} />
+            <View
+              key={date}
+              style={[
+                styles.bar,
+                date === summaryDate && styles.lastBar,
+                {
+                  height: Math.max(
+                    MIN_BAR_HEIGHT,
+                    (totalAmount / maxAmount) * CHART_HEIGHT,
+                  ),
+                },
+              ]}
+            />
           ))}
         </Row>
       </Row>
@@ -54,7 +77,11 @@ export function DonationSummaryCard({ summary }: { summary: DonationSummary }) {
 }
 
 const useStyles = createStyles(colors => ({
-  card: { padding: spacing.lg, borderRadius: radius.card, backgroundColor: colors.primaryFill },
+  card: {
+    padding: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.primaryFill,
+  },
   bar: { width: 14, borderRadius: 3, backgroundColor: colors.onFillMuted },
   lastBar: { backgroundColor: colors.onFill },
 }));

@@ -9,16 +9,30 @@ import { Card, icons, IconTile, Row, SectionHeader, Text } from '../ui';
 
 const QUEUES = [
   { countKey: 'unreadInquiries', module: 'Inbox', icon: icons.Inbox },
-  { countKey: 'pendingVolunteers', module: 'Volunteers', icon: icons.HandHeart },
-  { countKey: 'pendingComments', module: 'Comments', icon: icons.MessageSquare },
-  { countKey: 'newRegistrations', module: 'Registrations', icon: icons.ClipboardList },
+  {
+    countKey: 'pendingVolunteers',
+    module: 'Volunteers',
+    icon: icons.HandHeart,
+  },
+  {
+    countKey: 'pendingComments',
+    module: 'Comments',
+    icon: icons.MessageSquare,
+  },
+  {
+    countKey: 'newRegistrations',
+    module: 'Registrations',
+    icon: icons.ClipboardList,
+  },
   { countKey: 'pendingTestimonials', module: 'Impact', icon: icons.Quote },
 ] as const;
 
 export function QueueCards({ dashboard }: { dashboard: DashboardRead }) {
   const { t } = useTranslation();
   const openModule = useOpenModule();
-  const queues = QUEUES.filter(queue => dashboard[queue.countKey] !== undefined);
+  const queues = QUEUES.filter(
+    queue => dashboard[queue.countKey] !== undefined,
+  );
   if (queues.length === 0) {
     return null;
   }
@@ -30,14 +44,23 @@ export function QueueCards({ dashboard }: { dashboard: DashboardRead }) {
           const label = t(`dashboard.queues.${countKey}`);
           const count = dashboard[countKey] ?? 0;
           return (
-            <Card key={countKey} label={`${label}: ${count}`} style={styles.card} onPress={() => openModule(module)}>
+            <Card
+              key={countKey}
+              label={`${label}: ${count}`}
+              style={styles.card}
+              onPress={() => openModule(module)}
+            >
               <Row justify="space-between" wrap>
                 <IconTile icon={icon} size={32} />
                 <Text variant="title" isNumeric>
                   {formatNumber(count)}
                 </Text>
               </Row>
-              <Text variant="caption" color="textBody" maxFontSizeMultiplier={1.2}>
+              <Text
+                variant="caption"
+                color="textBody"
+                maxFontSizeMultiplier={1.2}
+              >
                 {label}
               </Text>
             </Card>
@@ -48,4 +71,6 @@ export function QueueCards({ dashboard }: { dashboard: DashboardRead }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, flexBasis: 96, padding: spacing.md } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexBasis: 96, padding: spacing.md },
+});

@@ -4,13 +4,21 @@ import type { CampaignRead } from '../../api/schema';
 import { formatRupees } from '../../utils/numbers';
 import { Badge, Card, ProgressBar, Row, Text } from '../ui';
 
-export function CampaignCard({ campaign, onPress }: { campaign: CampaignRead; onPress(): void }) {
+export function CampaignCard({
+  campaign,
+  onPress,
+}: {
+  campaign: CampaignRead;
+  onPress(): void;
+}) {
   const { t } = useTranslation();
   const { title, target, raisedAmount, donationCount, active } = campaign;
   const remainingAmount = target === null ? 0 : target - raisedAmount;
   const facts = [
     t('donations.count', { count: donationCount }),
-    active && remainingAmount > 0 && t('campaigns.remaining', { amount: remainingAmount }),
+    active &&
+      remainingAmount > 0 &&
+      t('campaigns.remaining', { amount: remainingAmount }),
   ];
   return (
     <Card onPress={onPress}>
@@ -28,7 +36,13 @@ export function CampaignCard({ campaign, onPress }: { campaign: CampaignRead; on
           </Text>
         )}
       </Row>
-      {target !== null && <ProgressBar label={title} fraction={raisedAmount / target} color={remainingAmount > 0 ? 'primaryFill' : 'successText'} />}
+      {target !== null && (
+        <ProgressBar
+          label={title}
+          fraction={raisedAmount / target}
+          color={remainingAmount > 0 ? 'primaryFill' : 'successText'}
+        />
+      )}
       <Text variant="caption" color="textSecondary">
         {facts.filter(Boolean).join(' · ')}
       </Text>
@@ -36,7 +50,11 @@ export function CampaignCard({ campaign, onPress }: { campaign: CampaignRead; on
   );
 }
 
-function CampaignStatus({ campaign: { active, target, raisedAmount } }: { campaign: CampaignRead }) {
+function CampaignStatus({
+  campaign: { active, target, raisedAmount },
+}: {
+  campaign: CampaignRead;
+}) {
   const { t } = useTranslation();
   if (!active) {
     return <Badge label={t('campaigns.closed')} />;

@@ -9,10 +9,22 @@ export function getDonorLabel(donation: DonationRead): string {
   return donation.donorName ?? t('donations.donationBox');
 }
 
-export function DonationRow({ donation, onPress }: { donation: DonationRead; onPress(): void }) {
+export function DonationRow({
+  donation,
+  onPress,
+}: {
+  donation: DonationRead;
+  onPress(): void;
+}) {
   return (
     <ListRow
-      leading={donation.donorName ? <Avatar name={donation.donorName} /> : <IconTile icon={icons.Coins} tone="warning" isRound />}
+      leading={
+        donation.donorName ? (
+          <Avatar name={donation.donorName} />
+        ) : (
+          <IconTile icon={icons.Coins} tone="warning" isRound />
+        )
+      }
       title={getDonorLabel(donation)}
       subtitle={`${t(`donations.methods.${donation.method}`)} · ${donation.campaignTitle ?? t('donations.noCampaign')}`}
       trailing={
@@ -26,11 +38,25 @@ export function DonationRow({ donation, onPress }: { donation: DonationRead; onP
   );
 }
 
-type AmountProps = { donation: DonationRead; variant?: 'small' | 'body' | 'display' };
+type AmountProps = {
+  donation: DonationRead;
+  variant?: 'small' | 'body' | 'display';
+};
 
-export function DonationAmount({ donation: { amount, voided }, variant }: AmountProps) {
+export function DonationAmount({
+  donation: { amount, voided },
+  variant,
+}: AmountProps) {
   return (
-    <Text variant={variant} weight={variant === 'display' ? 'bold' : 'semibold'} color={voided ? 'textSecondary' : 'textPrimary'} isNumeric numberOfLines={1} adjustsFontSizeToFit style={voided && styles.voided}>
+    <Text
+      variant={variant}
+      weight={variant === 'display' ? 'bold' : 'semibold'}
+      color={voided ? 'textSecondary' : 'textPrimary'}
+      isNumeric
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={voided && styles.voided}
+    >
       {formatRupees(amount)}
     </Text>
   );
@@ -48,7 +74,11 @@ export function ReceiptStatus({ donation }: { donation: DonationRead }) {
       </Text>
     );
   }
-  return donation.isDonationBox ? null : <Badge label={t('donations.noReceipt')} tone="warning" />;
+  return donation.isDonationBox ? null : (
+    <Badge label={t('donations.noReceipt')} tone="warning" />
+  );
 }
 
-const styles = StyleSheet.create({ voided: { textDecorationLine: 'line-through' } });
+const styles = StyleSheet.create({
+  voided: { textDecorationLine: 'line-through' },
+});

@@ -12,12 +12,21 @@ export function LanguageRow() {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <ActionRow icon={icons.Languages} label={t('settings.language.title')} subtitle={t(`settings.language.${language}`)} hasChevron onPress={() => setIsOpen(true)} />
+      <ActionRow
+        icon={icons.Languages}
+        label={t('settings.language.title')}
+        subtitle={t(`settings.language.${language}`)}
+        hasChevron
+        onPress={() => setIsOpen(true)}
+      />
       <OptionSheet
         title={t('settings.language.title')}
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}
-        options={LANGUAGES.map(value => ({ value, label: t(`settings.language.${value}`) }))}
+        options={LANGUAGES.map(value => ({
+          value,
+          label: t(`settings.language.${value}`),
+        }))}
         value={language}
         onChange={setLanguage}
       />

@@ -13,9 +13,15 @@ export function CodeInput({ value, length, onChange }: Props) {
   const styles = useStyles();
   return (
     <View>
-      <View aria-hidden style={[styles.boxes, length > 6 && styles.narrowBoxes]}>
+      <View
+        aria-hidden
+        style={[styles.boxes, length > 6 && styles.narrowBoxes]}
+      >
         {Array.from({ length }, (_, index) => (
-          <View key={index} style={[styles.box, index === value.length && styles.currentBox]}>
+          <View
+            key={index}
+            style={[styles.box, index === value.length && styles.currentBox]}
+          >
             <Text variant="title" maxFontSizeMultiplier={1.2}>
               {value[index]}
             </Text>
@@ -26,7 +32,9 @@ export function CodeInput({ value, length, onChange }: Props) {
         aria-label={t('signIn.code.label')}
         value={value}
         // No maxLength: it would cut a pasted sentence before the digits are picked out of it.
-        onChangeText={text => onChange(normalizeDigits(text).replace(/\D/g, '').slice(0, length))}
+        onChangeText={text =>
+          onChange(normalizeDigits(text).replace(/\D/g, '').slice(0, length))
+        }
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
@@ -52,5 +60,11 @@ const useStyles = createStyles(colors => ({
   },
   currentBox: { borderWidth: 2, borderColor: colors.primaryText },
   // iOS sends no touches to a view with an opacity under 0.01.
-  input: { position: 'absolute', width: '100%', height: '100%', opacity: 0.02, color: 'transparent' },
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: 0.02,
+    color: 'transparent',
+  },
 }));

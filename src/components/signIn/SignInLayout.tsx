@@ -21,17 +21,41 @@ type Props = PropsWithChildren<{
   showsOfflineBanner?: boolean;
 }>;
 
-export function SignInLayout({ title, message, emphasis, mark = <Logo />, footer, showsOfflineBanner = true, children }: Props) {
+export function SignInLayout({
+  title,
+  message,
+  emphasis,
+  mark = <Logo />,
+  footer,
+  showsOfflineBanner = true,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      {showsOfflineBanner && <OfflineBanner message={t('errors.unreachable')} />}
-      <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingBottom: insets.bottom },
+      ]}
+    >
+      {showsOfflineBanner && (
+        <OfflineBanner message={t('errors.unreachable')} />
+      )}
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <Column align="center">
           {mark}
-          <Text role="heading" variant="headline" align="center" style={styles.title}>
+          <Text
+            role="heading"
+            variant="headline"
+            align="center"
+            style={styles.title}
+          >
             {title}
           </Text>
           <Text color="textSecondary" align="center">
@@ -54,7 +78,15 @@ export function SignInLayout({ title, message, emphasis, mark = <Logo />, footer
 
 const useStyles = createStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.surface },
-  content: { flexGrow: 1, width: '100%', maxWidth: 440, alignSelf: 'center', gap: spacing.xl, padding: spacing.xl, paddingTop: 72 },
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 440,
+    alignSelf: 'center',
+    gap: spacing.xl,
+    padding: spacing.xl,
+    paddingTop: 72,
+  },
   title: { marginTop: spacing.xl, marginBottom: spacing.xs },
   form: { flexGrow: 1 },
 }));

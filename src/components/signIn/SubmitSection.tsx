@@ -5,7 +5,11 @@ import { getFieldErrors, isTransientError } from '../../api/errors';
 import { getErrorText, getFieldErrorText } from '../../i18n/errorText';
 import { Button, Notice } from '../ui';
 
-type Submission = { isRunning: boolean; error: unknown; run(step: () => Promise<unknown>): Promise<void> };
+type Submission = {
+  isRunning: boolean;
+  error: unknown;
+  run(step: () => Promise<unknown>): Promise<void>;
+};
 
 /** Tracks the request of one sign-in step. */
 export function useSubmission(): Submission {
@@ -23,16 +27,36 @@ export function useSubmission(): Submission {
   return { isRunning, error, run };
 }
 
-type Props = { label: string; submission: Submission; disabled?: boolean; onPress(): void };
+type Props = {
+  label: string;
+  submission: Submission;
+  disabled?: boolean;
+  onPress(): void;
+};
 
 /** A step's button, under the reason for which its last attempt failed. */
-export function SubmitSection({ label, submission: { error, isRunning }, ...buttonProps }: Props) {
+export function SubmitSection({
+  label,
+  submission: { error, isRunning },
+  ...buttonProps
+}: Props) {
   const { t } = useTranslation();
   const [fieldError] = getFieldErrors(error);
   return (
     <>
-      {error !== null && <Notice tone="error" message={fieldError ? getFieldErrorText(fieldError[1]) : getErrorText(error)} />}
-      <Button label={isTransientError(error) ? t('common.tryAgain') : label} isLoading={isRunning} {...buttonProps} />
+      {error !== null && (
+        <Notice
+          tone="error"
+          message={
+            fieldError ? getFieldErrorText(fieldError[1]) : getErrorText(error)
+          }
+        />
+      )}
+      <Button
+        label={isTransientError(error) ? t('common.tryAgain') : label}
+        isLoading={isRunning}
+        {...buttonProps}
+      />
     </>
   );
 }

@@ -1,6 +1,12 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { radius, spacing, TOUCH_TARGET, useColors, type ColorName } from '../../constants/theme';
+import {
+  radius,
+  spacing,
+  TOUCH_TARGET,
+  useColors,
+  type ColorName,
+} from '../../constants/theme';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -11,7 +17,10 @@ const VARIANTS = {
   neutral: { fill: 'surfaceMuted', text: 'textPrimary' },
   destructive: { fill: 'errorFill', text: 'onFill' },
   link: { fill: null, text: 'primaryText' },
-} as const satisfies Record<string, { fill: ColorName | null; text: ColorName }>;
+} as const satisfies Record<
+  string,
+  { fill: ColorName | null; text: ColorName }
+>;
 
 export type ButtonProps = Omit<TouchableProps, 'children'> & {
   label: string;
@@ -23,7 +32,17 @@ export type ButtonProps = Omit<TouchableProps, 'children'> & {
   grow?: boolean;
 };
 
-export function Button({ label, icon, variant = 'primary', size = 'large', isLoading, grow, disabled, style, ...props }: ButtonProps) {
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  size = 'large',
+  isLoading,
+  grow,
+  disabled,
+  style,
+  ...props
+}: ButtonProps) {
   const colors = useColors();
   const { fill, text } = VARIANTS[variant];
   const isSmall = size === 'small' || variant === 'link';
@@ -46,7 +65,12 @@ export function Button({ label, icon, variant = 'primary', size = 'large', isLoa
       ) : (
         icon && <Icon icon={icon} size={isSmall ? 16 : 20} color={text} />
       )}
-      <Text variant={isSmall ? 'small' : 'body'} weight="semibold" color={text} align="center">
+      <Text
+        variant={isSmall ? 'small' : 'body'}
+        weight="semibold"
+        color={text}
+        align="center"
+      >
         {label}
       </Text>
     </Touchable>
@@ -65,7 +89,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     maxWidth: '100%',
   },
-  small: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, paddingHorizontal: spacing.md },
+  small: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    paddingHorizontal: spacing.md,
+  },
   link: { paddingHorizontal: 0 },
   grow: { flexGrow: 1, flexShrink: 1 },
 });

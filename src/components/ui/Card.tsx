@@ -4,7 +4,11 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles, radius, spacing } from '../../constants/theme';
 import { Touchable } from './Touchable';
 
-type Props = PropsWithChildren<{ onPress?(): void; label?: string; style?: StyleProp<ViewStyle> }>;
+type Props = PropsWithChildren<{
+  onPress?(): void;
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+}>;
 
 /** A pressable card is one control for screen readers, so put no button inside it. */
 export function Card({ onPress, label, style, children }: Props) {

@@ -1,6 +1,11 @@
 import { ScrollView, View } from 'react-native';
 
-import { createStyles, radius, spacing, TOUCH_TARGET } from '../../constants/theme';
+import {
+  createStyles,
+  radius,
+  spacing,
+  TOUCH_TARGET,
+} from '../../constants/theme';
 import { Icon, type IconComponent } from './Icon';
 import type { Option } from './OptionSheet';
 import { Text } from './Text';
@@ -35,7 +40,12 @@ type ChoiceProps<T> = {
   isScrollable?: boolean;
 };
 
-export function ChoiceChips<T>({ options, value, onChange, isScrollable }: ChoiceProps<T>) {
+export function ChoiceChips<T>({
+  options,
+  value,
+  onChange,
+  isScrollable,
+}: ChoiceProps<T>) {
   const styles = useStyles();
   const chips = options.map(option => (
     <Chip
@@ -70,7 +80,11 @@ export function ChipScrollView({ children }: React.PropsWithChildren) {
 }
 
 const useStyles = createStyles(colors => ({
-  target: { minHeight: TOUCH_TARGET, maxWidth: 280, paddingVertical: spacing.xs },
+  target: {
+    minHeight: TOUCH_TARGET,
+    maxWidth: 280,
+    paddingVertical: spacing.xs,
+  },
   chip: {
     minHeight: 36,
     minWidth: TOUCH_TARGET,
@@ -84,8 +98,15 @@ const useStyles = createStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  selected: { borderColor: colors.primaryText, backgroundColor: colors.primarySurface },
+  selected: {
+    borderColor: colors.primaryText,
+    backgroundColor: colors.primarySurface,
+  },
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   scroll: { flexGrow: 0 },
-  scrollContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, alignItems: 'center' },
+  scrollContent: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    alignItems: 'center',
+  },
 }));

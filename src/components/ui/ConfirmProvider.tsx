@@ -1,4 +1,9 @@
-import { createContext, useCallback, useState, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  useCallback,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRequiredContext } from '../../utils/useRequiredContext';
@@ -26,8 +31,13 @@ export function useConfirm(): Confirm {
 
 export function ConfirmProvider({ children }: PropsWithChildren) {
   const { t } = useTranslation();
-  const [pending, setPending] = useState<(Question & { resolve(isConfirmed: boolean): void }) | null>(null);
-  const confirm = useCallback<Confirm>(question => new Promise(resolve => setPending({ ...question, resolve })), []);
+  const [pending, setPending] = useState<
+    (Question & { resolve(isConfirmed: boolean): void }) | null
+  >(null);
+  const confirm = useCallback<Confirm>(
+    question => new Promise(resolve => setPending({ ...question, resolve })),
+    [],
+  );
 
   function answer(isConfirmed: boolean) {
     setPending(null);
@@ -38,14 +48,24 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
     <ConfirmContext value={confirm}>
       {children}
       {pending && (
-        <Sheet key={pending.title} isVisible title={pending.title} message={pending.message} onClose={() => answer(false)}>
+        <Sheet
+          key={pending.title}
+          isVisible
+          title={pending.title}
+          message={pending.message}
+          onClose={() => answer(false)}
+        >
           <Button
             label={pending.confirmLabel}
             variant={pending.isDestructive ? 'destructive' : 'primary'}
             requiresOnline={!pending.worksOffline}
             onPress={() => answer(true)}
           />
-          <Button label={pending.cancelLabel ?? t('common.cancel')} variant="neutral" onPress={() => answer(false)} />
+          <Button
+            label={pending.cancelLabel ?? t('common.cancel')}
+            variant="neutral"
+            onPress={() => answer(false)}
+          />
         </Sheet>
       )}
     </ConfirmContext>

@@ -9,14 +9,19 @@ import { showToast } from './toast';
 export function useContactActions() {
   const { t } = useTranslation();
   const { device } = useAdapters();
-  const openUrl = (url: string) => device.openUrl(url).catch(() => showToast(t('common.noAppForLink'), { isError: true }));
+  const openUrl = (url: string) =>
+    device
+      .openUrl(url)
+      .catch(() => showToast(t('common.noAppForLink'), { isError: true }));
   return {
     openUrl,
     callPhone: (phone: string) => openUrl(`tel:${phone}`),
     composeEmail(email: string, subject?: string) {
       // An address may contain "?" or "&", which would otherwise add fields to the message.
       const recipient = encodeURIComponent(email).replace('%40', '@');
-      return openUrl(`mailto:${recipient}${subject ? `?subject=${encodeURIComponent(subject)}` : ''}`);
+      return openUrl(
+        `mailto:${recipient}${subject ? `?subject=${encodeURIComponent(subject)}` : ''}`,
+      );
     },
   };
 }
@@ -28,8 +33,22 @@ export function ContactButtons({ name, phone, email }: Props) {
   const { callPhone, composeEmail } = useContactActions();
   return (
     <>
-      {phone ? <IconButton icon={icons.Phone} variant="tinted" label={t('common.callPerson', { name })} onPress={() => callPhone(phone)} /> : null}
-      {email ? <IconButton icon={icons.Mail} variant="tinted" label={t('common.emailPerson', { name })} onPress={() => composeEmail(email)} /> : null}
+      {phone ? (
+        <IconButton
+          icon={icons.Phone}
+          variant="tinted"
+          label={t('common.callPerson', { name })}
+          onPress={() => callPhone(phone)}
+        />
+      ) : null}
+      {email ? (
+        <IconButton
+          icon={icons.Mail}
+          variant="tinted"
+          label={t('common.emailPerson', { name })}
+          onPress={() => composeEmail(email)}
+        />
+      ) : null}
     </>
   );
 }

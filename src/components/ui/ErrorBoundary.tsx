@@ -20,7 +20,11 @@ export class ErrorBoundary extends Component<Props, { hasError: boolean }> {
   }
 
   render() {
-    return this.state.hasError ? <CrashMessage onRestart={() => this.setState({ hasError: false })} /> : this.props.children;
+    return this.state.hasError ? (
+      <CrashMessage onRestart={() => this.setState({ hasError: false })} />
+    ) : (
+      this.props.children
+    );
   }
 }
 
@@ -39,5 +43,9 @@ function CrashMessage({ onRestart }: { onRestart(): void }) {
 }
 
 const useStyles = createStyles(colors => ({
-  screen: { flex: 1, justifyContent: 'center', backgroundColor: colors.surface },
+  screen: {
+    flex: 1,
+    justifyContent: 'center',
+    backgroundColor: colors.surface,
+  },
 }));

@@ -17,7 +17,12 @@ type Props = Omit<TouchableProps, 'children' | 'style'> & {
   variant?: keyof typeof VARIANTS;
 };
 
-export function IconButton({ icon, label, variant = 'neutral', ...props }: Props) {
+export function IconButton({
+  icon,
+  label,
+  variant = 'neutral',
+  ...props
+}: Props) {
   const colors = useColors();
   const { fill, glyph } = VARIANTS[variant];
   return (
@@ -31,5 +36,10 @@ export function IconButton({ icon, label, variant = 'neutral', ...props }: Props
 
 const styles = StyleSheet.create({
   target: { width: TOUCH_TARGET, height: TOUCH_TARGET, padding: 4 },
-  circle: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  circle: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
 });

@@ -8,7 +8,10 @@ import { Column } from './layout';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type PressProps = Pick<TouchableProps, 'onPress' | 'onLongPress' | 'disabled' | 'requiresOnline' | 'aria-label'>;
+type PressProps = Pick<
+  TouchableProps,
+  'onPress' | 'onLongPress' | 'disabled' | 'requiresOnline' | 'aria-label'
+>;
 
 type ListRowProps = PropsWithChildren<
   PressProps & {
@@ -23,7 +26,15 @@ type ListRowProps = PropsWithChildren<
 >;
 
 /** `children` appear under the subtitle. */
-export function ListRow({ title, subtitle, leading, trailing, actions, children, ...pressProps }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  actions,
+  children,
+  ...pressProps
+}: ListRowProps) {
   const content = (
     <>
       {leading}
@@ -65,12 +76,22 @@ type ActionRowProps = PressProps & {
 };
 
 /** A command or a link in a `RowGroup` or a sheet. */
-export function ActionRow({ icon, label, subtitle, tone = 'primary', hasChevron, ...pressProps }: ActionRowProps) {
+export function ActionRow({
+  icon,
+  label,
+  subtitle,
+  tone = 'primary',
+  hasChevron,
+  ...pressProps
+}: ActionRowProps) {
   return (
     <Touchable aria-label={label} style={styles.action} {...pressProps}>
       <IconTile icon={icon} tone={tone} size={36} isRound />
       <Column grow>
-        <Text weight="medium" color={tone === 'error' ? 'errorText' : 'textPrimary'}>
+        <Text
+          weight="medium"
+          color={tone === 'error' ? 'errorText' : 'textPrimary'}
+        >
           {label}
         </Text>
         {subtitle ? (
@@ -97,5 +118,9 @@ const styles = StyleSheet.create({
   content: { ...rowLayout, flex: 1 },
   action: rowLayout,
   trailing: { alignItems: 'flex-end', maxWidth: '45%' },
-  actions: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.md,
+  },
 });

@@ -24,7 +24,12 @@ export function OfflineBanner({ message }: { message?: string }) {
     <View accessible role="alert" aria-live="polite" style={styles.banner}>
       <Icon icon={icons.CloudOff} size={16} color="warningText" />
       <Text variant="small" color="warningText" maxFontSizeMultiplier={1.3}>
-        <Text variant="small" weight="bold" color="warningText" maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="small"
+          weight="bold"
+          color="warningText"
+          maxFontSizeMultiplier={1.3}
+        >
           {t('common.offline.title')}
         </Text>{' '}
         {message ?? syncMessage}

@@ -9,10 +9,20 @@ import { Touchable } from './Touchable';
 
 export type Option<T> = { value: T; label: string };
 
-type Props<T> = SheetProps & { options: Option<T>[]; value: T; onChange(value: T): void };
+type Props<T> = SheetProps & {
+  options: Option<T>[];
+  value: T;
+  onChange(value: T): void;
+};
 
 /** Picks one option and closes. `children` appear under the options. */
-export function OptionSheet<T>({ options, value, onChange, children, ...sheetProps }: Props<T>) {
+export function OptionSheet<T>({
+  options,
+  value,
+  onChange,
+  children,
+  ...sheetProps
+}: Props<T>) {
   return (
     <Sheet hasFullWidthRows {...sheetProps}>
       {options.map(option => {
@@ -28,7 +38,10 @@ export function OptionSheet<T>({ options, value, onChange, children, ...sheetPro
               onChange(option.value);
             }}
           >
-            <Text weight={isSelected ? 'semibold' : 'regular'} color={isSelected ? 'primaryText' : 'textPrimary'}>
+            <Text
+              weight={isSelected ? 'semibold' : 'regular'}
+              color={isSelected ? 'primaryText' : 'textPrimary'}
+            >
               {option.label}
             </Text>
             {isSelected && <Icon icon={icons.Check} color="primaryText" />}

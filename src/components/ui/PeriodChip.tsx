@@ -3,7 +3,12 @@ import { useState } from 'react';
 
 import { formatDate } from '../../utils/dateFormats';
 import { getToday } from '../../utils/dates';
-import { getPeriodRange, PERIOD_NAMES, type Period } from '../../utils/periods';
+import {
+  getPeriodRange,
+  PERIOD_NAMES,
+  type Period,
+  type PeriodName,
+} from '../../utils/periods';
 import { Button } from './Button';
 import { Chip } from './Chip';
 import { DateInput } from './form/DateField';
@@ -15,7 +20,10 @@ import { Sheet } from './Sheet';
 export function formatPeriod(period: Period): string {
   return typeof period === 'string'
     ? t(`common.periods.${period}`)
-    : t('common.periods.range', { from: formatDate(period.dateFrom), to: formatDate(period.dateTo) });
+    : t('common.periods.range', {
+        from: formatDate(period.dateFrom),
+        to: formatDate(period.dateTo),
+      });
 }
 
 type Props = { value: Period; onChange(period: Period): void };
@@ -27,16 +35,31 @@ export function PeriodChip({ value, onChange }: Props) {
   const closeSheet = () => setOpenSheet(null);
   return (
     <>
-      <Chip label={formatPeriod(value)} aria-label={`${title}: ${formatPeriod(value)}`} isSelected={value !== 'allTime'} trailingIcon={icons.ChevronDown} onPress={() => setOpenSheet('periods')} />
-      <OptionSheet
+      <Chip
+        label={formatPeriod(value)}
+        aria-label={`${title}: ${formatPeriod(value)}`}
+        isSelected={value !== 'allTime'}
+        trailingIcon={icons.ChevronDown}
+        onPress={() => setOpenSheet('periods')}
+      />
+      <OptionSheet<PeriodName | 'custom'>
         title={title}
         isVisible={openSheet === 'periods'}
         onClose={closeSheet}
-        options={[...PERIOD_NAMES, 'custom' as const].map(name => ({ value: name, label: t(`common.periods.${name}`) }))}
+        options={[...PERIOD_NAMES, 'custom' as const].map(name => ({
+          value: name,
+          label: t(`common.periods.${name}`),
+        }))}
         value={typeof value === 'string' ? value : 'custom'}
-        onChange={name => (name === 'custom' ? setOpenSheet('dates') : onChange(name))}
+        onChange={name =>
+          name === 'custom' ? setOpenSheet('dates') : onChange(name)
+        }
       />
-      <Sheet title={t('common.periods.custom')} isVisible={openSheet === 'dates'} onClose={closeSheet}>
+      <Sheet
+        title={t('common.periods.custom')}
+        isVisible={openSheet === 'dates'}
+        onClose={closeSheet}
+      >
         <RangeFields
           value={value}
           onChange={range => {
@@ -53,14 +76,28 @@ function RangeFields({ value, onChange }: Props) {
   const range = getPeriodRange(value);
   const [dateFrom, setDateFrom] = useState(range.dateFrom ?? getToday());
   const [dateTo, setDateTo] = useState(range.dateTo ?? getToday());
-  const orderedRange = dateFrom <= dateTo ? { dateFrom, dateTo } : { dateFrom: dateTo, dateTo: dateFrom };
+  const orderedRange =
+    dateFrom <= dateTo
+      ? { dateFrom, dateTo }
+      : { dateFrom: dateTo, dateTo: dateFrom };
   return (
     <>
       <FieldRow>
-        <DateInput label={t('common.periods.from')} value={dateFrom} onChange={date => date && setDateFrom(date)} />
-        <DateInput label={t('common.periods.to')} value={dateTo} onChange={date => date && setDateTo(date)} />
+        <DateInput
+          label={t('common.periods.from')}
+          value={dateFrom}
+          onChange={date => date && setDateFrom(date)}
+        />
+        <DateInput
+          label={t('common.periods.to')}
+          value={dateTo}
+          onChange={date => date && setDateTo(date)}
+        />
       </FieldRow>
-      <Button label={t('common.apply')} onPress={() => onChange(orderedRange)} />
+      <Button
+        label={t('common.apply')}
+        onPress={() => onChange(orderedRange)}
+      />
     </>
   );
 }

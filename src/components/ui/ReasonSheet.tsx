@@ -18,8 +18,16 @@ type Props = SheetProps & {
 };
 
 /** Confirms a destructive action that needs a reason. Closing it keeps what was typed. */
-export function ReasonSheet({ label, limits, confirmLabel, onSubmit, ...sheetProps }: Props) {
-  const form = useZodForm(z.object({ reason: buildRequiredText(limits) }), { reason: '' });
+export function ReasonSheet({
+  label,
+  limits,
+  confirmLabel,
+  onSubmit,
+  ...sheetProps
+}: Props) {
+  const form = useZodForm(z.object({ reason: buildRequiredText(limits) }), {
+    reason: '',
+  });
   const [errorText, setErrorText] = useState<string | null>(null);
 
   const submit = form.handleSubmit(async ({ reason }) => {
@@ -37,7 +45,13 @@ export function ReasonSheet({ label, limits, confirmLabel, onSubmit, ...sheetPro
     <Sheet {...sheetProps}>
       <TextField control={form.control} name="reason" label={label} multiline />
       {errorText && <Notice tone="error" message={errorText} />}
-      <Button label={confirmLabel} variant="destructive" requiresOnline isLoading={form.formState.isSubmitting} onPress={() => submit()} />
+      <Button
+        label={confirmLabel}
+        variant="destructive"
+        requiresOnline
+        isLoading={form.formState.isSubmitting}
+        onPress={() => submit()}
+      />
     </Sheet>
   );
 }

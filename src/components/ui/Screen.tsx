@@ -26,24 +26,50 @@ type Props = PropsWithChildren<{
 export type TabScreenProps = Pick<Props, 'title' | 'leading' | 'tabs'>;
 
 /** A screen's frame: safe areas, header and offline banner. */
-export function Screen({ title, leading = 'back', actions, tabs, fill = 'background', children }: Props) {
+export function Screen({
+  title,
+  leading = 'back',
+  actions,
+  tabs,
+  fill = 'background',
+  children,
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isModule = leading === 'menu';
-  const leadingIcon = { menu: icons.Menu, back: icons.ChevronLeft, close: icons.X }[leading];
+  const leadingIcon = {
+    menu: icons.Menu,
+    back: icons.ChevronLeft,
+    close: icons.X,
+  }[leading];
   // The tab bar covers the bottom inset under a module.
-  const insets = { paddingTop: top, paddingBottom: isModule ? 0 : bottom, paddingLeft: left, paddingRight: right };
+  const insets = {
+    paddingTop: top,
+    paddingBottom: isModule ? 0 : bottom,
+    paddingLeft: left,
+    paddingRight: right,
+  };
   return (
     <View style={[styles.screen, insets]}>
       <View style={[styles.header, !tabs && styles.headerBorder]}>
         <IconButton
           icon={leadingIcon}
           label={t(`common.${leading}`)}
-          onPress={() => (isModule ? navigation.dispatch(DrawerActions.openDrawer()) : navigation.goBack())}
+          onPress={() =>
+            isModule
+              ? navigation.dispatch(DrawerActions.openDrawer())
+              : navigation.goBack()
+          }
         />
-        <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
           {title}
         </Text>
         {actions}
@@ -57,7 +83,12 @@ export function Screen({ title, leading = 'back', actions, tabs, fill = 'backgro
 
 const useStyles = createStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.surface },
-  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.md },
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
+  },
   headerBorder: { borderBottomWidth: 1, borderBottomColor: colors.border },
   title: { flex: 1, marginHorizontal: spacing.sm },
   body: { flex: 1 },

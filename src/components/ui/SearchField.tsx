@@ -2,7 +2,13 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { createStyles, radius, spacing, TOUCH_TARGET, useColors } from '../../constants/theme';
+import {
+  createStyles,
+  radius,
+  spacing,
+  TOUCH_TARGET,
+  useColors,
+} from '../../constants/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import * as icons from './icons';
@@ -29,7 +35,10 @@ export function SearchField({ placeholder, onSearch, autoFocus }: Props) {
   function changeText(newText: string) {
     setText(newText);
     clearTimeout(timer.current);
-    timer.current = setTimeout(() => onSearch(newText.trim() || undefined), DEBOUNCE_MS);
+    timer.current = setTimeout(
+      () => onSearch(newText.trim() || undefined),
+      DEBOUNCE_MS,
+    );
   }
 
   return (
@@ -50,7 +59,12 @@ export function SearchField({ placeholder, onSearch, autoFocus }: Props) {
         style={styles.input}
       />
       {text !== '' && (
-        <IconButton icon={icons.X} label={t('common.clearSearch')} variant="plain" onPress={() => changeText('')} />
+        <IconButton
+          icon={icons.X}
+          label={t('common.clearSearch')}
+          variant="plain"
+          onPress={() => changeText('')}
+        />
       )}
     </View>
   );
@@ -65,5 +79,14 @@ const useStyles = createStyles(colors => ({
     borderRadius: radius.control,
     backgroundColor: colors.surfaceMuted,
   },
-  input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, padding: 0, fontSize: 14, color: colors.textPrimary, outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    padding: 0,
+    fontSize: 14,
+    color: colors.textPrimary,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 }));

@@ -24,7 +24,13 @@ export function ListSectionHeader({ title, trailing }: Props) {
   const styles = useStyles();
   return (
     <View style={[styles.row, styles.band]}>
-      <Text role="heading" variant="caption" weight="semibold" color="textSecondary" style={styles.bandTitle}>
+      <Text
+        role="heading"
+        variant="caption"
+        weight="semibold"
+        color="textSecondary"
+        style={styles.bandTitle}
+      >
         {title}
       </Text>
       {trailing}
@@ -33,10 +39,20 @@ export function ListSectionHeader({ title, trailing }: Props) {
 }
 
 const useStyles = createStyles(colors => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   section: { marginTop: spacing.xs },
   // A 44 dp button must not make the heading taller than its neighbours.
   trailing: { marginVertical: -spacing.sm },
-  band: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, backgroundColor: colors.background },
+  band: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.background,
+  },
   bandTitle: { textTransform: 'uppercase' },
 }));

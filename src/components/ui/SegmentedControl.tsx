@@ -1,6 +1,11 @@
 import { View } from 'react-native';
 
-import { createStyles, radius, spacing, TOUCH_TARGET } from '../../constants/theme';
+import {
+  createStyles,
+  radius,
+  spacing,
+  TOUCH_TARGET,
+} from '../../constants/theme';
 import { Icon, type IconComponent } from './Icon';
 import type { Option } from './OptionSheet';
 import { Text } from './Text';
@@ -33,7 +38,12 @@ export function SegmentedControl<T>({ options, value, onChange }: Props<T>) {
               {option.icon ? (
                 <Icon icon={option.icon} size={18} color={color} />
               ) : (
-                <Text variant="small" weight="semibold" color={color} align="center">
+                <Text
+                  variant="small"
+                  weight="semibold"
+                  color={color}
+                  align="center"
+                >
                   {option.label}
                 </Text>
               )}
@@ -46,9 +56,22 @@ export function SegmentedControl<T>({ options, value, onChange }: Props<T>) {
 }
 
 const useStyles = createStyles(colors => ({
-  control: { flexDirection: 'row', borderRadius: radius.card, backgroundColor: colors.surfaceMuted },
-  target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, padding: spacing.xs },
+  control: {
+    flexDirection: 'row',
+    borderRadius: radius.card,
+    backgroundColor: colors.surfaceMuted,
+  },
+  target: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    padding: spacing.xs,
+  },
   wide: { flex: 1 },
-  segment: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
   selected: { backgroundColor: colors.primaryFill },
 }));

@@ -1,11 +1,25 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type PropsWithChildren } from 'react';
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type PropsWithChildren,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
+import {
+  createStyles,
+  MAX_CONTENT_WIDTH,
+  spacing,
+} from '../../constants/theme';
 import { Text } from './Text';
 
 export type SheetProps = PropsWithChildren<{
@@ -23,7 +37,13 @@ export function Sheet({ isVisible, ...props }: SheetProps) {
   return isVisible ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ title, message, onClose, hasFullWidthRows, children }: Omit<SheetProps, 'isVisible'>) {
+function OpenSheet({
+  title,
+  message,
+  onClose,
+  hasFullWidthRows,
+  children,
+}: Omit<SheetProps, 'isVisible'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(state => state.height);
@@ -38,7 +58,10 @@ function OpenSheet({ title, message, onClose, hasFullWidthRows, children }: Omit
     isMounted.current = true;
     Keyboard.dismiss();
     modal.current?.present();
-    const backSubscription = Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', () => handleBack()) : null;
+    const backSubscription =
+      Platform.OS === 'android'
+        ? BackHandler.addEventListener('hardwareBackPress', () => handleBack())
+        : null;
     // On unmount the modal animates out by itself, and then reports a dismissal.
     return () => {
       isMounted.current = false;
@@ -59,7 +82,13 @@ function OpenSheet({ title, message, onClose, hasFullWidthRows, children }: Omit
       handleIndicatorStyle={styles.handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={[styles.content, { paddingBottom }]}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom }]}
+        >
           <View style={styles.gutters}>
             <Text role="heading" variant="subheading">
               {title}
@@ -70,7 +99,9 @@ function OpenSheet({ title, message, onClose, hasFullWidthRows, children }: Omit
               </Text>
             )}
           </View>
-          <View style={!hasFullWidthRows && [styles.gutters, styles.body]}>{children}</View>
+          <View style={!hasFullWidthRows && [styles.gutters, styles.body]}>
+            {children}
+          </View>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
@@ -80,14 +111,25 @@ function OpenSheet({ title, message, onClose, hasFullWidthRows, children }: Omit
 function Backdrop(props: BottomSheetBackdropProps) {
   const { t } = useTranslation();
   return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel={t('common.close')} accessibilityHint="" />
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.close')}
+      accessibilityHint=""
+    />
   );
 }
 
 const useStyles = createStyles(colors => ({
   background: { backgroundColor: colors.surface, borderRadius: 20 },
   handle: { width: 36, backgroundColor: colors.inputBorder },
-  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', gap: spacing.md },
+  content: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: spacing.md,
+  },
   gutters: { paddingHorizontal: spacing.lg, gap: spacing.xs },
   body: { gap: spacing.md },
 }));

@@ -25,7 +25,25 @@ export function Skeleton() {
 }
 
 const useStyles = createStyles(colors => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  tile: { width: 48, height: 48, borderRadius: radius.control, backgroundColor: colors.border, opacity: 0.6 },
-  line: { width: '35%', height: 12, borderRadius: radius.pill, backgroundColor: colors.border, opacity: 0.6 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  tile: {
+    width: 48,
+    height: 48,
+    borderRadius: radius.control,
+    backgroundColor: colors.border,
+    opacity: 0.6,
+  },
+  line: {
+    width: '35%',
+    height: 12,
+    borderRadius: radius.pill,
+    backgroundColor: colors.border,
+    opacity: 0.6,
+  },
 }));

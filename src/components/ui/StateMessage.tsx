@@ -14,11 +14,22 @@ export type StateMessageProps = {
 };
 
 /** What a screen shows in place of its content: empty, failed, offline. */
-export function StateMessage({ icon, title, message, tone, action }: StateMessageProps) {
+export function StateMessage({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+}: StateMessageProps) {
   return (
     <View style={styles.container} aria-live="polite">
       <IconTile icon={icon} tone={tone} size={56} isRound />
-      <Text role="heading" variant="subheading" align="center" style={styles.title}>
+      <Text
+        role="heading"
+        variant="subheading"
+        align="center"
+        style={styles.title}
+      >
         {title}
       </Text>
       {message && (
@@ -32,7 +43,14 @@ export function StateMessage({ icon, title, message, tone, action }: StateMessag
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', alignSelf: 'center', maxWidth: 480, gap: spacing.xs, paddingHorizontal: spacing.xl, paddingVertical: 48 },
+  container: {
+    alignItems: 'center',
+    alignSelf: 'center',
+    maxWidth: 480,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: 48,
+  },
   title: { marginTop: spacing.sm },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -6,13 +6,21 @@ import type { Option } from './OptionSheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type Props<T> = { tabs: (Option<T> & { count?: number })[]; value: T; onChange(value: T): void };
+type Props<T> = {
+  tabs: (Option<T> & { count?: number })[];
+  value: T;
+  onChange(value: T): void;
+};
 
 export function Tabs<T>({ tabs, value, onChange }: Props<T>) {
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.bar}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      >
         {tabs.map(tab => {
           const isSelected = tab.value === value;
           return (
@@ -23,8 +31,14 @@ export function Tabs<T>({ tabs, value, onChange }: Props<T>) {
               onPress={() => onChange(tab.value)}
               style={[styles.tab, isSelected && styles.selected]}
             >
-              <Text variant="small" weight={isSelected ? 'semibold' : 'medium'} color={isSelected ? 'primaryText' : 'textSecondary'}>
-                {tab.count === undefined ? tab.label : `${tab.label} ${formatNumber(tab.count)}`}
+              <Text
+                variant="small"
+                weight={isSelected ? 'semibold' : 'medium'}
+                color={isSelected ? 'primaryText' : 'textSecondary'}
+              >
+                {tab.count === undefined
+                  ? tab.label
+                  : `${tab.label} ${formatNumber(tab.count)}`}
               </Text>
             </Touchable>
           );
@@ -35,7 +49,11 @@ export function Tabs<T>({ tabs, value, onChange }: Props<T>) {
 }
 
 const useStyles = createStyles(colors => ({
-  bar: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.border },
+  bar: {
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
   content: { flexGrow: 1 },
   tab: {
     flexGrow: 1,

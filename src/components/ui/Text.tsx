@@ -19,7 +19,15 @@ const MAX_SCALE_BY_VARIANT: Partial<Record<keyof typeof variants, number>> = {
   heading: 1.6,
 };
 
-export function Text({ variant = 'body', color = 'textPrimary', weight, align, isNumeric, style, ...props }: Props) {
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  weight,
+  align,
+  isNumeric,
+  style,
+  ...props
+}: Props) {
   const colors = useColors();
   return (
     <NativeText

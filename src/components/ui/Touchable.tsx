@@ -1,5 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { useIsOnline } from '../../offline/connectivity';
 
@@ -11,7 +17,12 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'disabled'> & {
 };
 
 /** The base of every control: a button role, and pressed and disabled feedback. */
-export function Touchable({ style, disabled, requiresOnline, ...props }: TouchableProps) {
+export function Touchable({
+  style,
+  disabled,
+  requiresOnline,
+  ...props
+}: TouchableProps) {
   const { t } = useTranslation();
   const isBlockedOffline = !useIsOnline() && requiresOnline === true;
   const isDisabled = disabled || isBlockedOffline;
@@ -19,8 +30,14 @@ export function Touchable({ style, disabled, requiresOnline, ...props }: Touchab
     <Pressable
       role="button"
       disabled={isDisabled}
-      accessibilityHint={isBlockedOffline ? t('common.offline.actionDisabled') : undefined}
-      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      accessibilityHint={
+        isBlockedOffline ? t('common.offline.actionDisabled') : undefined
+      }
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
       {...props}
     />
   );

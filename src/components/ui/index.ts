@@ -22,7 +22,13 @@ export { Input, TextField } from './form/TextField';
 export { useZodForm } from './form/useZodForm';
 export { Icon, IconTile, type IconComponent } from './Icon';
 export { IconButton } from './IconButton';
-export { BottomBar, Column, Row, ScrollContent, useColumnCount } from './layout';
+export {
+  BottomBar,
+  Column,
+  Row,
+  ScrollContent,
+  useColumnCount,
+} from './layout';
 export { ActionRow, ListRow } from './ListRow';
 export { Logo } from './Logo';
 export { Note, Notice } from './Notice';

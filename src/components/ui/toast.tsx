@@ -2,9 +2,18 @@ import { t } from 'i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
 
-import { createStyles, darkColors, radius, spacing, TOUCH_TARGET } from '../../constants/theme';
+import {
+  createStyles,
+  darkColors,
+  radius,
+  spacing,
+  TOUCH_TARGET,
+} from '../../constants/theme';
 import { getErrorText } from '../../i18n/errorText';
 import * as icons from './icons';
 import { Text } from './Text';
@@ -15,11 +24,20 @@ const LONG_DURATION_MS = 7000;
 // Clears the tab bar and a form's buttons.
 const BOTTOM_OFFSET = 88;
 
-type ToastOptions = { isError?: boolean; action?: { label: string; onPress(): void } };
+type ToastOptions = {
+  isError?: boolean;
+  action?: { label: string; onPress(): void };
+};
 
 export function showToast(message: string, options: ToastOptions = {}): void {
-  const visibilityTime = options.isError || options.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  Toast.show({ type: 'message', text1: message, props: options, visibilityTime });
+  const visibilityTime =
+    options.isError || options.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  Toast.show({
+    type: 'message',
+    text1: message,
+    props: options,
+    visibilityTime,
+  });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -28,7 +46,11 @@ export function showErrorToast(error: unknown): void {
 }
 
 /** Reports the outcome of `action` in a toast, and resolves to whether it succeeded. */
-export async function runAction(action: Promise<unknown>, successMessage?: string, undo?: () => Promise<unknown>): Promise<boolean> {
+export async function runAction(
+  action: Promise<unknown>,
+  successMessage?: string,
+  undo?: () => Promise<unknown>,
+): Promise<boolean> {
   try {
     await action;
   } catch (error) {
@@ -36,18 +58,36 @@ export async function runAction(action: Promise<unknown>, successMessage?: strin
     return false;
   }
   if (successMessage) {
-    showToast(successMessage, { action: undo && { label: t('common.undo'), onPress: () => runAction(undo()) } });
+    showToast(successMessage, {
+      action: undo && {
+        label: t('common.undo'),
+        onPress: () => runAction(undo()),
+      },
+    });
   }
   return true;
 }
 
-function ToastMessage({ text1, props: { isError, action }, isVisible, hide }: ToastConfigParams<ToastOptions>) {
+function ToastMessage({
+  text1,
+  props: { isError, action },
+  isVisible,
+  hide,
+}: ToastConfigParams<ToastOptions>) {
   const styles = useStyles();
   const StatusIcon = isError ? icons.CircleAlert : icons.CircleCheck;
   return (
     <View aria-hidden={!isVisible} style={styles.toast}>
-      <StatusIcon size={20} color={isError ? darkColors.errorText : darkColors.successText} />
-      <Text variant="small" weight="medium" color="onFill" style={styles.message}>
+      <StatusIcon
+        size={20}
+        color={isError ? darkColors.errorText : darkColors.successText}
+      />
+      <Text
+        variant="small"
+        weight="medium"
+        color="onFill"
+        style={styles.message}
+      >
         {text1}
       </Text>
       {action && (
@@ -67,12 +107,21 @@ function ToastMessage({ text1, props: { isError, action }, isVisible, hide }: To
   );
 }
 
-const toastConfig: ToastConfig = { message: params => <ToastMessage {...params} /> };
+const toastConfig: ToastConfig = {
+  message: params => <ToastMessage {...params} />,
+};
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
   const duration = useReducedMotion() ? 0 : 200;
-  return <Toast config={toastConfig} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} animationConfig={{ type: 'timing', duration }} />;
+  return (
+    <Toast
+      config={toastConfig}
+      position="bottom"
+      bottomOffset={bottom + BOTTOM_OFFSET}
+      animationConfig={{ type: 'timing', duration }}
+    />
+  );
 }
 
 const useStyles = createStyles(colors => ({
@@ -88,5 +137,10 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.toastSurface,
   },
   message: { flex: 1, paddingVertical: spacing.md },
-  action: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, alignItems: 'flex-end', justifyContent: 'center' },
+  action: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
 }));

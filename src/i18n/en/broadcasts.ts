@@ -1,5 +1,5 @@
 export const broadcasts = {
-  "texts": {},
-  "errors": {},
-  "fieldErrors": {}
+  texts: {},
+  errors: {},
+  fieldErrors: {},
 };

@@ -1,5 +1,5 @@
 export const events = {
-  "texts": {},
-  "errors": {},
-  "fieldErrors": {}
+  texts: {},
+  errors: {},
+  fieldErrors: {},
 };

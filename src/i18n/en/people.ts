@@ -1,5 +1,5 @@
 export const people = {
-  "texts": {},
-  "errors": {},
-  "fieldErrors": {}
+  texts: {},
+  errors: {},
+  fieldErrors: {},
 };

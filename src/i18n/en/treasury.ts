@@ -1,5 +1,5 @@
 export const treasury = {
-  "texts": {},
-  "errors": {},
-  "fieldErrors": {}
+  texts: {},
+  errors: {},
+  fieldErrors: {},
 };

@@ -1,7 +1,7 @@
 import type { events as english } from '../en/events';
 
 export const events: typeof english = {
-  "texts": {},
-  "errors": {},
-  "fieldErrors": {}
+  texts: {},
+  errors: {},
+  fieldErrors: {},
 };

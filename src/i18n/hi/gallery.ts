@@ -1,7 +1,7 @@
 import type { gallery as english } from '../en/gallery';
 
 export const gallery: typeof english = {
-  "texts": {},
-  "errors": {},
-  "fieldErrors": {}
+  texts: {},
+  errors: {},
+  fieldErrors: {},
 };

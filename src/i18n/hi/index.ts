@@ -11,4 +11,42 @@ import { shell } from './shell';
 import { showcase } from './showcase';
 import { treasury } from './treasury';
 
-export const hi: typeof en = { ...common.texts, ...shell.texts, ...donations.texts, ...receipts.texts, ...treasury.texts, ...people.texts, ...events.texts, ...broadcasts.texts, ...showcase.texts, ...posts.texts, ...gallery.texts, errors: { ...common.errors, ...shell.errors, ...donations.errors, ...receipts.errors, ...treasury.errors, ...people.errors, ...events.errors, ...broadcasts.errors, ...showcase.errors, ...posts.errors, ...gallery.errors }, fieldErrors: { ...common.fieldErrors, ...shell.fieldErrors, ...donations.fieldErrors, ...receipts.fieldErrors, ...treasury.fieldErrors, ...people.fieldErrors, ...events.fieldErrors, ...broadcasts.fieldErrors, ...showcase.fieldErrors, ...posts.fieldErrors, ...gallery.fieldErrors } };
+export const hi: typeof en = {
+  ...common.texts,
+  ...shell.texts,
+  ...donations.texts,
+  ...receipts.texts,
+  ...treasury.texts,
+  ...people.texts,
+  ...events.texts,
+  ...broadcasts.texts,
+  ...showcase.texts,
+  ...posts.texts,
+  ...gallery.texts,
+  errors: {
+    ...common.errors,
+    ...shell.errors,
+    ...donations.errors,
+    ...receipts.errors,
+    ...treasury.errors,
+    ...people.errors,
+    ...events.errors,
+    ...broadcasts.errors,
+    ...showcase.errors,
+    ...posts.errors,
+    ...gallery.errors,
+  },
+  fieldErrors: {
+    ...common.fieldErrors,
+    ...shell.fieldErrors,
+    ...donations.fieldErrors,
+    ...receipts.fieldErrors,
+    ...treasury.fieldErrors,
+    ...people.fieldErrors,
+    ...events.fieldErrors,
+    ...broadcasts.fieldErrors,
+    ...showcase.fieldErrors,
+    ...posts.fieldErrors,
+    ...gallery.fieldErrors,
+  },
+};

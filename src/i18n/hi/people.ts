@@ -1,7 +1,7 @@
 import type { people as english } from '../en/people';
 
 export const people: typeof english = {
-  "texts": {},
-  "errors": {},
-  "fieldErrors": {}
+  texts: {},
+  errors: {},
+  fieldErrors: {},
 };

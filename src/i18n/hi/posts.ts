@@ -1,7 +1,7 @@
 import type { posts as english } from '../en/posts';
 
 export const posts: typeof english = {
-  "texts": {},
-  "errors": {},
-  "fieldErrors": {}
+  texts: {},
+  errors: {},
+  fieldErrors: {},
 };

@@ -1,7 +1,7 @@
 import type { receipts as english } from '../en/receipts';
 
 export const receipts: typeof english = {
-  "texts": {},
-  "errors": {},
-  "fieldErrors": {}
+  texts: {},
+  errors: {},
+  fieldErrors: {},
 };

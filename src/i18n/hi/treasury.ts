@@ -1,7 +1,7 @@
 import type { treasury as english } from '../en/treasury';
 
 export const treasury: typeof english = {
-  "texts": {},
-  "errors": {},
-  "fieldErrors": {}
+  texts: {},
+  errors: {},
+  fieldErrors: {},
 };

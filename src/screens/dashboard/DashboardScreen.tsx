@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useDashboard } from '../../api/dashboard';
 import { DonationSummaryCard } from '../../components/dashboard/DonationSummaryCard';
 import { QueueCards } from '../../components/dashboard/QueueCards';
-import { Button, icons, QueryScrollView, Row, Screen } from '../../components/ui';
+import {
+  Button,
+  icons,
+  QueryScrollView,
+  Row,
+  Screen,
+} from '../../components/ui';
 import { useSession } from '../../session/AuthProvider';
 
 export function DashboardScreen() {
@@ -16,10 +22,20 @@ export function DashboardScreen() {
       <QueryScrollView query={useDashboard()}>
         {dashboard => (
           <>
-            {dashboard.donations && <DonationSummaryCard summary={dashboard.donations} />}
+            {dashboard.donations && (
+              <DonationSummaryCard summary={dashboard.donations} />
+            )}
             <Row gap="md" wrap>
               {dashboard.donations && (
-                <Button grow size="small" variant="tinted" icon={icons.Plus} label={t('donations.add')} requiresOnline onPress={() => navigation.navigate('DonationForm', {})} />
+                <Button
+                  grow
+                  size="small"
+                  variant="tinted"
+                  icon={icons.Plus}
+                  label={t('donations.add')}
+                  requiresOnline
+                  onPress={() => navigation.navigate('DonationForm', {})}
+                />
               )}
             </Row>
             <QueueCards dashboard={dashboard} />

@@ -5,7 +5,13 @@ import { z } from 'zod';
 import { useCreateCampaign, useUpdateCampaign } from '../../api/campaigns';
 import fieldLimits from '../../api/fieldLimits.json';
 import type { CampaignRead } from '../../api/schema';
-import { FormLayout, showToast, SwitchField, TextField, useZodForm } from '../../components/ui';
+import {
+  FormLayout,
+  showToast,
+  SwitchField,
+  TextField,
+  useZodForm,
+} from '../../components/ui';
 import { formatAmount } from '../../utils/numbers';
 import { buildOptionalAmount, buildRequiredText } from '../../utils/validation';
 
@@ -16,7 +22,9 @@ const schema = z.object({
   active: z.boolean(),
 });
 
-export function CampaignFormScreen({ route }: StaticScreenProps<{ campaign?: CampaignRead }>) {
+export function CampaignFormScreen({
+  route,
+}: StaticScreenProps<{ campaign?: CampaignRead }>) {
   const { t } = useTranslation();
   const { campaign } = route.params;
   const createCampaign = useCreateCampaign();
@@ -37,10 +45,31 @@ export function CampaignFormScreen({ route }: StaticScreenProps<{ campaign?: Cam
   }
 
   return (
-    <FormLayout title={t(campaign ? 'campaigns.edit' : 'campaigns.add')} form={form} primaryAction={{ label: t('common.save'), save }}>
-      <TextField control={form.control} name="title" label={t('common.title')} />
-      <TextField control={form.control} name="target" label={t('campaigns.target')} hint={t('campaigns.targetHint')} kind="amount" />
-      {campaign && <SwitchField control={form.control} name="active" label={t('campaigns.active')} hint={t('campaigns.activeHint')} />}
+    <FormLayout
+      title={t(campaign ? 'campaigns.edit' : 'campaigns.add')}
+      form={form}
+      primaryAction={{ label: t('common.save'), save }}
+    >
+      <TextField
+        control={form.control}
+        name="title"
+        label={t('common.title')}
+      />
+      <TextField
+        control={form.control}
+        name="target"
+        label={t('campaigns.target')}
+        hint={t('campaigns.targetHint')}
+        kind="amount"
+      />
+      {campaign && (
+        <SwitchField
+          control={form.control}
+          name="active"
+          label={t('campaigns.active')}
+          hint={t('campaigns.activeHint')}
+        />
+      )}
     </FormLayout>
   );
 }

@@ -1,23 +1,60 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDonation, useVoidDonation } from '../../api/donations';
 import fieldLimits from '../../api/fieldLimits.json';
 import type { DonationRead } from '../../api/schema';
-import { DonationAmount, getDonorLabel } from '../../components/donations/DonationRow';
-import { ActionRow, Card, Column, DetailRow, IconButton, icons, Note, Notice, QueryScrollView, ReasonSheet, RowGroup, Screen, showToast, Text } from '../../components/ui';
+import {
+  DonationAmount,
+  getDonorLabel,
+} from '../../components/donations/DonationRow';
+import {
+  ActionRow,
+  Card,
+  Column,
+  DetailRow,
+  IconButton,
+  icons,
+  Note,
+  Notice,
+  QueryScrollView,
+  ReasonSheet,
+  RowGroup,
+  Screen,
+  showToast,
+  Text,
+} from '../../components/ui';
 import { formatDate, formatDateTime } from '../../utils/dateFormats';
 
-export function DonationDetailScreen({ route }: StaticScreenProps<{ id: string }>) {
+export function DonationDetailScreen({
+  route,
+}: StaticScreenProps<{ id: string }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useDonation(route.params.id);
-  const editable = query.data && !query.data.voided && !query.data.receiptNo ? query.data : null;
+  const editable =
+    query.data && !query.data.voided && !query.data.receiptNo
+      ? query.data
+      : null;
   return (
     <Screen
       title={t('donations.detailTitle')}
-      actions={editable && <IconButton icon={icons.Pencil} label={t('common.edit')} requiresOnline onPress={() => navigation.navigate('DonationForm', { donation: editable })} />}
+      actions={
+        editable && (
+          <IconButton
+            icon={icons.Pencil}
+            label={t('common.edit')}
+            requiresOnline
+            onPress={() =>
+              navigation.navigate('DonationForm', { donation: editable })
+            }
+          />
+        )
+      }
     >
       <QueryScrollView query={query}>
         {donation => (
@@ -31,7 +68,14 @@ export function DonationDetailScreen({ route }: StaticScreenProps<{ id: string }
               </Column>
             </Card>
             {donation.voidedAt && (
-              <Notice tone="error" icon={icons.Ban} title={t('donations.void.voidedOn', { time: formatDateTime(donation.voidedAt) })} message={donation.voidReason ?? ''} />
+              <Notice
+                tone="error"
+                icon={icons.Ban}
+                title={t('donations.void.voidedOn', {
+                  time: formatDateTime(donation.voidedAt),
+                })}
+                message={donation.voidReason ?? ''}
+              />
             )}
             <DonationFacts donation={donation} />
             {!donation.voided && <VoidSection donation={donation} />}
@@ -44,15 +88,37 @@ export function DonationDetailScreen({ route }: StaticScreenProps<{ id: string }
 
 function DonationFacts({ donation }: { donation: DonationRead }) {
   const { t } = useTranslation();
-  const payment = [t(`donations.methods.${donation.method}`), donation.paymentReference];
+  const payment = [
+    t(`donations.methods.${donation.method}`),
+    donation.paymentReference,
+  ];
   return (
     <RowGroup>
       <DetailRow label={t('common.date')} value={formatDate(donation.date)} />
-      <DetailRow label={t('donations.paidBy')} value={payment.filter(Boolean).join(' · ')} />
-      <DetailRow label={t('donations.campaign')} value={donation.campaignTitle ?? t('donations.noCampaign')} />
-      {donation.donationType !== 'general' && <DetailRow label={t('donations.type')} value={t(`donations.types.${donation.donationType}`)} />}
-      {donation.paperReceiptNo && <DetailRow label={t('donations.paperReceiptNumber')} value={donation.paperReceiptNo} />}
-      <DetailRow label={t('donations.recordedBy')} value={donation.createdByName} />
+      <DetailRow
+        label={t('donations.paidBy')}
+        value={payment.filter(Boolean).join(' · ')}
+      />
+      <DetailRow
+        label={t('donations.campaign')}
+        value={donation.campaignTitle ?? t('donations.noCampaign')}
+      />
+      {donation.donationType !== 'general' && (
+        <DetailRow
+          label={t('donations.type')}
+          value={t(`donations.types.${donation.donationType}`)}
+        />
+      )}
+      {donation.paperReceiptNo && (
+        <DetailRow
+          label={t('donations.paperReceiptNumber')}
+          value={donation.paperReceiptNo}
+        />
+      )}
+      <DetailRow
+        label={t('donations.recordedBy')}
+        value={donation.createdByName}
+      />
     </RowGroup>
   );
 }
@@ -69,9 +135,17 @@ function VoidSection({ donation }: { donation: DonationRead }) {
 
   return (
     <>
-      {donation.receiptNo && <Note icon={icons.Lock} message={t('errors.donation_has_receipt')} />}
+      {donation.receiptNo && (
+        <Note icon={icons.Lock} message={t('errors.donation_has_receipt')} />
+      )}
       <RowGroup>
-        <ActionRow icon={icons.Ban} tone="error" label={t('donations.void.action')} requiresOnline onPress={() => setIsOpen(true)} />
+        <ActionRow
+          icon={icons.Ban}
+          tone="error"
+          label={t('donations.void.action')}
+          requiresOnline
+          onPress={() => setIsOpen(true)}
+        />
       </RowGroup>
       <ReasonSheet
         title={t('donations.void.title', { amount: donation.amount })}

@@ -6,10 +6,31 @@ import { StyleSheet } from 'react-native';
 import { useCampaigns } from '../../api/campaigns';
 import { getLedgerSource } from '../../api/donations';
 import { usePagedQuery } from '../../api/hooks';
-import { paymentMethodValues, type DonationRead, type PaymentMethod } from '../../api/schema';
+import {
+  paymentMethodValues,
+  type DonationRead,
+  type PaymentMethod,
+} from '../../api/schema';
 import { DonationRow } from '../../components/donations/DonationRow';
-import { getLedgerColumns, getLedgerExport } from '../../components/donations/ledgerColumns';
-import { DataTable, FilterBar, FilterChip, formatPeriod, IconButton, icons, PeriodChip, QueryList, Row, Screen, SearchField, Text, type TabScreenProps } from '../../components/ui';
+import {
+  getLedgerColumns,
+  getLedgerExport,
+} from '../../components/donations/ledgerColumns';
+import {
+  DataTable,
+  FilterBar,
+  FilterChip,
+  formatPeriod,
+  IconButton,
+  icons,
+  PeriodChip,
+  QueryList,
+  Row,
+  Screen,
+  SearchField,
+  Text,
+  type TabScreenProps,
+} from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { ExportButton } from '../../exports/ExportButton';
 import { usePreference } from '../../session/PreferencesProvider';
@@ -30,15 +51,28 @@ export function LedgerTab(screenProps: TabScreenProps) {
   const filter = { search, campaignId, method, ...getPeriodRange(period) };
   const ledger = usePagedQuery(getLedgerSource(filter));
   const totals = ledger.firstPage?.totals;
-  const campaignOptions = useCampaigns().data?.map(({ id, title }) => ({ value: id, label: title })) ?? [];
+  const campaignOptions =
+    useCampaigns().data?.map(({ id, title }) => ({
+      value: id,
+      label: title,
+    })) ?? [];
 
-  const openDonation = ({ id }: DonationRead) => navigation.navigate('DonationDetail', { id });
-  const addAction = { label: t('donations.add'), onPress: () => navigation.navigate('DonationForm', {}) };
+  const openDonation = ({ id }: DonationRead) =>
+    navigation.navigate('DonationDetail', { id });
+  const addAction = {
+    label: t('donations.add'),
+    onPress: () => navigation.navigate('DonationForm', {}),
+  };
   const listProps = {
     query: ledger,
     getKey: (donation: DonationRead) => donation.id,
     isFiltered: Boolean(search || campaignId || method),
-    empty: { icon: icons.IndianRupee, title: t('donations.empty'), message: t('donations.emptyHint'), action: addAction },
+    empty: {
+      icon: icons.IndianRupee,
+      title: t('donations.empty'),
+      message: t('donations.emptyHint'),
+      action: addAction,
+    },
   };
   const isTable = view === 'table';
 
@@ -48,19 +82,59 @@ export function LedgerTab(screenProps: TabScreenProps) {
       fill="surface"
       actions={
         <>
-          <IconButton icon={isTable ? icons.Rows3 : icons.Table2} label={t(isTable ? 'common.views.cards' : 'common.views.table')} onPress={() => setView(isTable ? 'cards' : 'table')} />
-          <ExportButton {...getLedgerExport(filter)} description={t('donations.exportHint', { period: formatPeriod(period) })} />
-          <IconButton icon={icons.Plus} variant="primary" requiresOnline {...addAction} />
+          <IconButton
+            icon={isTable ? icons.Rows3 : icons.Table2}
+            label={t(isTable ? 'common.views.cards' : 'common.views.table')}
+            onPress={() => setView(isTable ? 'cards' : 'table')}
+          />
+          <ExportButton
+            {...getLedgerExport(filter)}
+            description={t('donations.exportHint', {
+              period: formatPeriod(period),
+            })}
+          />
+          <IconButton
+            icon={icons.Plus}
+            variant="primary"
+            requiresOnline
+            {...addAction}
+          />
         </>
       }
     >
-      <FilterBar search={<SearchField placeholder={t('donations.search')} onSearch={setSearch} />}>
+      <FilterBar
+        search={
+          <SearchField
+            placeholder={t('donations.search')}
+            onSearch={setSearch}
+          />
+        }
+      >
         <PeriodChip value={period} onChange={setChosenPeriod} />
-        <FilterChip label={t('donations.campaign')} options={campaignOptions} value={campaignId} onChange={setCampaignId} />
-        <FilterChip label={t('donations.method')} options={paymentMethodValues.map(value => ({ value, label: t(`donations.methods.${value}`) }))} value={method} onChange={setMethod} />
+        <FilterChip
+          label={t('donations.campaign')}
+          options={campaignOptions}
+          value={campaignId}
+          onChange={setCampaignId}
+        />
+        <FilterChip
+          label={t('donations.method')}
+          options={paymentMethodValues.map(value => ({
+            value,
+            label: t(`donations.methods.${value}`),
+          }))}
+          value={method}
+          onChange={setMethod}
+        />
       </FilterBar>
       {totals && (
-        <Row accessible justify="space-between" align="baseline" wrap style={styles.totals}>
+        <Row
+          accessible
+          justify="space-between"
+          align="baseline"
+          wrap
+          style={styles.totals}
+        >
           <Text variant="title" isNumeric>
             {formatRupees(totals.totalAmount)}
           </Text>
@@ -70,12 +144,27 @@ export function LedgerTab(screenProps: TabScreenProps) {
         </Row>
       )}
       {isTable ? (
-        <DataTable {...listProps} columns={getLedgerColumns()} onOpen={openDonation} />
+        <DataTable
+          {...listProps}
+          columns={getLedgerColumns()}
+          onOpen={openDonation}
+        />
       ) : (
-        <QueryList {...listProps} getSectionTitle={donation => formatDay(donation.date)} renderItem={donation => <DonationRow donation={donation} onPress={() => openDonation(donation)} />} />
+        <QueryList
+          {...listProps}
+          getSectionTitle={donation => formatDay(donation.date)}
+          renderItem={donation => (
+            <DonationRow
+              donation={donation}
+              onPress={() => openDonation(donation)}
+            />
+          )}
+        />
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ totals: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  totals: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -2,7 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { LanguageRow } from '../../components/settings/LanguageRow';
-import { ActionRow, Avatar, Badge, Icon, icons, ListRow, Row, RowGroup, Screen, ScrollContent, Text, useConfirm } from '../../components/ui';
+import {
+  ActionRow,
+  Avatar,
+  Badge,
+  Icon,
+  icons,
+  ListRow,
+  Row,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  Text,
+  useConfirm,
+} from '../../components/ui';
 import { useAuth, useSession } from '../../session/AuthProvider';
 
 export function SettingsScreen() {
@@ -16,8 +29,14 @@ export function SettingsScreen() {
     const draftCount = (await stores.drafts.getAll()).length;
     const isConfirmed = await confirm({
       title: t('settings.signOut.title'),
-      message: draftCount ? t('settings.signOut.draftWarning', { count: draftCount }) : t('settings.signOut.message'),
-      confirmLabel: t(draftCount ? 'settings.signOut.discardDrafts' : 'settings.signOut.action'),
+      message: draftCount
+        ? t('settings.signOut.draftWarning', { count: draftCount })
+        : t('settings.signOut.message'),
+      confirmLabel: t(
+        draftCount
+          ? 'settings.signOut.discardDrafts'
+          : 'settings.signOut.action',
+      ),
       isDestructive: true,
       worksOffline: true,
     });
@@ -45,13 +64,26 @@ export function SettingsScreen() {
         </RowGroup>
         <RowGroup>
           <LanguageRow />
-          <ActionRow icon={icons.Smartphone} label={t('settings.sessions.title')} subtitle={t('settings.sessions.hint')} hasChevron onPress={() => navigation.navigate('Sessions')} />
+          <ActionRow
+            icon={icons.Smartphone}
+            label={t('settings.sessions.title')}
+            subtitle={t('settings.sessions.hint')}
+            hasChevron
+            onPress={() => navigation.navigate('Sessions')}
+          />
         </RowGroup>
         <RowGroup>
-          <ActionRow icon={icons.LogOut} label={t('settings.signOut.action')} tone="error" onPress={signOut} />
+          <ActionRow
+            icon={icons.LogOut}
+            label={t('settings.signOut.action')}
+            tone="error"
+            onPress={signOut}
+          />
         </RowGroup>
         <Text variant="caption" color="textSecondary" align="center">
-          {t('signIn.server.current', { address: serverAddress.replace('https://', '') })}
+          {t('signIn.server.current', {
+            address: serverAddress.replace('https://', ''),
+          })}
         </Text>
       </ScrollContent>
     </Screen>

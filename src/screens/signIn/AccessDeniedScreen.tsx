@@ -4,7 +4,10 @@ import { SignInLayout } from '../../components/signIn/SignInLayout';
 import { Button, icons, IconTile } from '../../components/ui';
 import type { SignInScreenProps } from './params';
 
-export function AccessDeniedScreen({ navigation, route }: SignInScreenProps<'AccessDenied'>) {
+export function AccessDeniedScreen({
+  navigation,
+  route,
+}: SignInScreenProps<'AccessDenied'>) {
   const { t } = useTranslation();
   return (
     <SignInLayout
@@ -13,7 +16,10 @@ export function AccessDeniedScreen({ navigation, route }: SignInScreenProps<'Acc
       message={t('signIn.denied.message')}
       emphasis={route.params.email}
     >
-      <Button label={t('signIn.useAnotherEmail')} onPress={() => navigation.goBack()} />
+      <Button
+        label={t('signIn.useAnotherEmail')}
+        onPress={() => navigation.goBack()}
+      />
     </SignInLayout>
   );
 }

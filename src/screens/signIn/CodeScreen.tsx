@@ -7,7 +7,10 @@ import { hasErrorCode } from '../../api/errors';
 import { CodeInput } from '../../components/signIn/CodeInput';
 import { ResendButton } from '../../components/signIn/ResendButton';
 import { SignInLayout } from '../../components/signIn/SignInLayout';
-import { SubmitSection, useSubmission } from '../../components/signIn/SubmitSection';
+import {
+  SubmitSection,
+  useSubmission,
+} from '../../components/signIn/SubmitSection';
 import { Button, Column, Notice } from '../../components/ui';
 import { useAuth } from '../../session/AuthProvider';
 import { requestChallenge } from '../../session/requestChallenge';
@@ -24,7 +27,11 @@ export function CodeScreen({ navigation, route }: SignInScreenProps<'Code'>) {
 
   async function signIn(completeCode: string) {
     try {
-      const { token, user } = await verifyCode({ challengeId, code: completeCode, deviceName: device.name });
+      const { token, user } = await verifyCode({
+        challengeId,
+        code: completeCode,
+        deviceName: device.name,
+      });
       await controller.signIn(token, user);
     } catch (error) {
       if (hasErrorCode(error, 'access_not_granted')) {
@@ -51,16 +58,35 @@ export function CodeScreen({ navigation, route }: SignInScreenProps<'Code'>) {
 
   return (
     <SignInLayout
-      title={t(isMailSent ? 'signIn.code.title' : 'signIn.code.titleWithoutMail')}
-      message={t(isMailSent ? 'signIn.code.message' : 'signIn.code.messageWithoutMail', { codeLength })}
+      title={t(
+        isMailSent ? 'signIn.code.title' : 'signIn.code.titleWithoutMail',
+      )}
+      message={t(
+        isMailSent ? 'signIn.code.message' : 'signIn.code.messageWithoutMail',
+        { codeLength },
+      )}
       emphasis={email}
     >
-      {!isMailSent && <Notice tone="warning" message={t('signIn.code.mailDown')} />}
+      {!isMailSent && (
+        <Notice tone="warning" message={t('signIn.code.mailDown')} />
+      )}
       <CodeInput value={code} length={codeLength} onChange={changeCode} />
-      <SubmitSection label={t('signIn.code.submit')} submission={submission} disabled={code.length < codeLength} onPress={() => submission.run(() => signIn(code))} />
+      <SubmitSection
+        label={t('signIn.code.submit')}
+        submission={submission}
+        disabled={code.length < codeLength}
+        onPress={() => submission.run(() => signIn(code))}
+      />
       <Column gap="xs">
-        <ResendButton key={challengeId} onPress={() => submission.run(resendCode)} />
-        <Button variant="link" label={t('signIn.useAnotherEmail')} onPress={() => navigation.goBack()} />
+        <ResendButton
+          key={challengeId}
+          onPress={() => submission.run(resendCode)}
+        />
+        <Button
+          variant="link"
+          label={t('signIn.useAnotherEmail')}
+          onPress={() => navigation.goBack()}
+        />
       </Column>
     </SignInLayout>
   );

@@ -8,9 +8,16 @@ import { useAuth } from '../../session/AuthProvider';
 import { parseServerAddress } from '../../session/serverAddress';
 import type { SignInScreenProps } from './params';
 
-const schema = z.object({ address: z.string().transform(parseServerAddress).pipe(z.string('invalid_server_address')) });
+const schema = z.object({
+  address: z
+    .string()
+    .transform(parseServerAddress)
+    .pipe(z.string('invalid_server_address')),
+});
 
-export function ServerAddressScreen({ navigation }: SignInScreenProps<'ServerAddress'>) {
+export function ServerAddressScreen({
+  navigation,
+}: SignInScreenProps<'ServerAddress'>) {
   const { t } = useTranslation();
   const { serverAddress, config, controller } = useAuth();
   const form = useZodForm(schema, { address: serverAddress });
@@ -27,10 +34,32 @@ export function ServerAddressScreen({ navigation }: SignInScreenProps<'ServerAdd
   });
 
   return (
-    <SignInLayout title={t('signIn.server.title')} message={t('signIn.server.message')} showsOfflineBanner={false}>
-      <TextField control={form.control} name="address" label={t('signIn.server.label')} placeholder="nyas.example.org" kind="url" enterKeyHint="go" onSubmitEditing={() => submit()} />
-      <Button label={t('signIn.server.submit')} isLoading={form.formState.isSubmitting} onPress={() => submit()} />
-      {serverAddress !== '' && <Button variant="link" label={t('common.cancel')} onPress={() => navigation.popTo('Email')} />}
+    <SignInLayout
+      title={t('signIn.server.title')}
+      message={t('signIn.server.message')}
+      showsOfflineBanner={false}
+    >
+      <TextField
+        control={form.control}
+        name="address"
+        label={t('signIn.server.label')}
+        placeholder="nyas.example.org"
+        kind="url"
+        enterKeyHint="go"
+        onSubmitEditing={() => submit()}
+      />
+      <Button
+        label={t('signIn.server.submit')}
+        isLoading={form.formState.isSubmitting}
+        onPress={() => submit()}
+      />
+      {serverAddress !== '' && (
+        <Button
+          variant="link"
+          label={t('common.cancel')}
+          onPress={() => navigation.popTo('Email')}
+        />
+      )}
     </SignInLayout>
   );
 }

@@ -9,4 +9,5 @@ export type SignInParamList = {
   ServerAddress: undefined;
 };
 
-export type SignInScreenProps<Name extends keyof SignInParamList> = NativeStackScreenProps<SignInParamList, Name>;
+export type SignInScreenProps<Name extends keyof SignInParamList> =
+  NativeStackScreenProps<SignInParamList, Name>;

@@ -1,6 +1,16 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedScrollHandler, useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import {
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 import { createStyles, spacing } from '../../../constants/theme';
 import { ScrollContent } from '../layout';
@@ -18,7 +28,10 @@ type TableColumn<Item> = {
   render(item: Item): ReactNode;
 };
 
-export type TableColumns<Item> = [pinned: TableColumn<Item>, ...scrolling: TableColumn<Item>[]];
+export type TableColumns<Item> = [
+  pinned: TableColumn<Item>,
+  ...scrolling: TableColumn<Item>[],
+];
 
 type Props<Item> = ListProps<Item> & {
   columns: TableColumns<Item>;
@@ -29,7 +42,11 @@ type Props<Item> = ListProps<Item> & {
 const MAX_PINNED_FRACTION = 0.5;
 
 /** A `QueryList` as a table whose header and first column stay in view. */
-export function DataTable<Item>({ columns, onOpen, ...listProps }: Props<Item>) {
+export function DataTable<Item>({
+  columns,
+  onOpen,
+  ...listProps
+}: Props<Item>) {
   const styles = useStyles();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const scrollX = useSharedValue(0);
@@ -46,24 +63,52 @@ export function DataTable<Item>({ columns, onOpen, ...listProps }: Props<Item>) 
   }
 
   const [pinnedColumn, ...otherColumns] = columns;
-  const scale = Math.max(fontScale, windowWidth / columns.reduce((sum, column) => sum + column.width, 0));
-  const pinnedWidth = Math.min(pinnedColumn.width * scale, windowWidth * MAX_PINNED_FRACTION);
-  const tableWidth = otherColumns.reduce((sum, column) => sum + column.width * scale, pinnedWidth);
+  const scale = Math.max(
+    fontScale,
+    windowWidth / columns.reduce((sum, column) => sum + column.width, 0),
+  );
+  const pinnedWidth = Math.min(
+    pinnedColumn.width * scale,
+    windowWidth * MAX_PINNED_FRACTION,
+  );
+  const tableWidth = otherColumns.reduce(
+    (sum, column) => sum + column.width * scale,
+    pinnedWidth,
+  );
 
-  function renderRow(renderCell: (column: TableColumn<Item>) => ReactNode, rowStyle: ViewStyle, onPress?: () => void) {
+  function renderRow(
+    renderCell: (column: TableColumn<Item>) => ReactNode,
+    rowStyle: ViewStyle,
+    onPress?: () => void,
+  ) {
     return (
       <View style={[styles.row, rowStyle]}>
-        <PinnedCell scrollX={scrollX} style={[styles.pinned, rowStyle, { width: pinnedWidth }]}>
+        <PinnedCell
+          scrollX={scrollX}
+          style={[styles.pinned, rowStyle, { width: pinnedWidth }]}
+        >
           {onPress ? (
-            <Touchable onPress={onPress} style={[styles.cell, styles.pinnedContent]}>
+            <Touchable
+              onPress={onPress}
+              style={[styles.cell, styles.pinnedContent]}
+            >
               {renderCell(pinnedColumn)}
             </Touchable>
           ) : (
-            <View style={[styles.cell, styles.pinnedContent]}>{renderCell(pinnedColumn)}</View>
+            <View style={[styles.cell, styles.pinnedContent]}>
+              {renderCell(pinnedColumn)}
+            </View>
           )}
         </PinnedCell>
         {otherColumns.map(column => (
-          <View key={column.title} style={[styles.cell, column.isNumeric && styles.numeric, { width: column.width * scale }]}>
+          <View
+            key={column.title}
+            style={[
+              styles.cell,
+              column.isNumeric && styles.numeric,
+              { width: column.width * scale },
+            ]}
+          >
             {renderCell(column)}
           </View>
         ))}
@@ -72,7 +117,12 @@ export function DataTable<Item>({ columns, onOpen, ...listProps }: Props<Item>) 
   }
 
   const renderTitle = (column: TableColumn<Item>) => (
-    <Text variant="caption" weight="semibold" color="textSecondary" style={styles.title}>
+    <Text
+      variant="caption"
+      weight="semibold"
+      color="textSecondary"
+      style={styles.title}
+    >
       {column.title}
     </Text>
   );
@@ -81,7 +131,13 @@ export function DataTable<Item>({ columns, onOpen, ...listProps }: Props<Item>) 
     const value = column.render(item);
     const isPinned = column === pinnedColumn;
     return typeof value === 'string' ? (
-      <Text variant="small" weight={isPinned ? 'medium' : 'regular'} color={isPinned ? 'textPrimary' : 'textBody'} isNumeric={column.isNumeric} numberOfLines={2}>
+      <Text
+        variant="small"
+        weight={isPinned ? 'medium' : 'regular'}
+        color={isPinned ? 'textPrimary' : 'textBody'}
+        isNumeric={column.isNumeric}
+        numberOfLines={2}
+      >
         {value}
       </Text>
     ) : (
@@ -90,19 +146,38 @@ export function DataTable<Item>({ columns, onOpen, ...listProps }: Props<Item>) 
   };
 
   return (
-    <Animated.ScrollView horizontal bounces={false} onScroll={handleScroll} scrollEventThrottle={16}>
+    <Animated.ScrollView
+      horizontal
+      bounces={false}
+      onScroll={handleScroll}
+      scrollEventThrottle={16}
+    >
       <View style={{ width: tableWidth }}>
         {renderRow(renderTitle, styles.headerRow)}
-        <QueryList {...listProps} renderItem={item => renderRow(renderValue(item), styles.bodyRow, onOpen && (() => onOpen(item)))} />
+        <QueryList
+          {...listProps}
+          renderItem={item =>
+            renderRow(
+              renderValue(item),
+              styles.bodyRow,
+              onOpen && (() => onOpen(item)),
+            )
+          }
+        />
       </View>
     </Animated.ScrollView>
   );
 }
 
-type PinnedCellProps = PropsWithChildren<{ scrollX: SharedValue<number>; style: StyleProp<ViewStyle> }>;
+type PinnedCellProps = PropsWithChildren<{
+  scrollX: SharedValue<number>;
+  style: StyleProp<ViewStyle>;
+}>;
 
 function PinnedCell({ scrollX, style, children }: PinnedCellProps) {
-  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.value }] }));
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: scrollX.value }],
+  }));
   return <Animated.View style={[style, offsetStyle]}>{children}</Animated.View>;
 }
 
@@ -112,7 +187,12 @@ const useStyles = createStyles(colors => ({
   bodyRow: { minHeight: 48, backgroundColor: colors.surface },
   pinned: { zIndex: 1, borderRightWidth: 1, borderRightColor: colors.border },
   pinnedContent: { flexGrow: 1, paddingLeft: spacing.lg },
-  cell: { justifyContent: 'center', alignItems: 'flex-start', paddingHorizontal: spacing.sm, paddingVertical: 2 },
+  cell: {
+    justifyContent: 'center',
+    alignItems: 'flex-start',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+  },
   numeric: { alignItems: 'flex-end' },
   title: { textTransform: 'uppercase' },
 }));

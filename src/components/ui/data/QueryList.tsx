@@ -8,7 +8,12 @@ import { Button } from '../Button';
 import * as icons from '../icons';
 import { ListSectionHeader } from '../SectionHeader';
 import { StateMessage, type StateMessageProps } from '../StateMessage';
-import { getVisibleData, QueryRefreshControl, QueryState, type DataQuery } from './QueryState';
+import {
+  getVisibleData,
+  QueryRefreshControl,
+  QueryState,
+  type DataQuery,
+} from './QueryState';
 
 type ListQuery<Item> = DataQuery<Item[]> & {
   hasNextPage?: boolean;
@@ -38,17 +43,31 @@ type Props<Item> = ListProps<Item> & {
 };
 
 /** The virtualised list of every module, with paging, refresh and all of its states. */
-export function QueryList<Item>({ query, getKey, empty, isFiltered, renderItem, layout = 'rows', columnCount = 1, header, getSectionTitle }: Props<Item>) {
+export function QueryList<Item>({
+  query,
+  getKey,
+  empty,
+  isFiltered,
+  renderItem,
+  layout = 'rows',
+  columnCount = 1,
+  header,
+  getSectionTitle,
+}: Props<Item>) {
   const styles = useStyles();
   const items = getVisibleData(query);
 
   function renderCell({ item, index }: { item: Item; index: number }) {
     const previousItem = items?.[index - 1];
     const sectionTitle = getSectionTitle?.(item);
-    const startsSection = previousItem === undefined || getSectionTitle?.(previousItem) !== sectionTitle;
+    const startsSection =
+      previousItem === undefined ||
+      getSectionTitle?.(previousItem) !== sectionTitle;
     return (
       <>
-        {sectionTitle !== undefined && startsSection && <ListSectionHeader title={sectionTitle} />}
+        {sectionTitle !== undefined && startsSection && (
+          <ListSectionHeader title={sectionTitle} />
+        )}
         <View style={styles[layout]}>{renderItem(item)}</View>
       </>
     );
@@ -64,7 +83,9 @@ export function QueryList<Item>({ query, getKey, empty, isFiltered, renderItem, 
       contentContainerStyle={styles[`${layout}Content`]}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles[`${layout}Header`]}
-      ListEmptyComponent={<ListState query={query} empty={empty} isFiltered={isFiltered} />}
+      ListEmptyComponent={
+        <ListState query={query} empty={empty} isFiltered={isFiltered} />
+      }
       ListFooterComponent={<ListFooter query={query} />}
       refreshControl={<QueryRefreshControl query={query} />}
       onEndReached={() => query.hasNextPage && query.fetchNextPage?.()}
@@ -77,15 +98,31 @@ export function QueryList<Item>({ query, getKey, empty, isFiltered, renderItem, 
   );
 }
 
-export function ListState<Item>({ query, empty, isFiltered }: Omit<ListProps<Item>, 'getKey'>) {
+export function ListState<Item>({
+  query,
+  empty,
+  isFiltered,
+}: Omit<ListProps<Item>, 'getKey'>) {
   const { t } = useTranslation();
   if (getVisibleData(query) === undefined) {
     return <QueryState query={query} />;
   }
   if (isFiltered) {
-    return <StateMessage icon={icons.SearchX} tone="neutral" title={t('common.states.noResults')} message={t('common.states.noResultsHint')} />;
+    return (
+      <StateMessage
+        icon={icons.SearchX}
+        tone="neutral"
+        title={t('common.states.noResults')}
+        message={t('common.states.noResultsHint')}
+      />
+    );
   }
-  return <StateMessage {...empty} action={empty.action && { requiresOnline: true, ...empty.action }} />;
+  return (
+    <StateMessage
+      {...empty}
+      action={empty.action && { requiresOnline: true, ...empty.action }}
+    />
+  );
 }
 
 function ListFooter<Item>({ query }: { query: ListQuery<Item> }) {
@@ -98,9 +135,17 @@ function ListFooter<Item>({ query }: { query: ListQuery<Item> }) {
   return (
     <View style={styles.footer}>
       {query.isFetchingNextPage ? (
-        <ActivityIndicator color={colors.primaryText} aria-label={t('common.loading')} />
+        <ActivityIndicator
+          color={colors.primaryText}
+          aria-label={t('common.loading')}
+        />
       ) : (
-        <Button label={t('common.loadMore')} variant="link" requiresOnline onPress={() => query.fetchNextPage?.()} />
+        <Button
+          label={t('common.loadMore')}
+          variant="link"
+          requiresOnline
+          onPress={() => query.fetchNextPage?.()}
+        />
       )}
     </View>
   );
@@ -110,7 +155,11 @@ const CARD_MARGIN = spacing.md / 2;
 const TILE_MARGIN = spacing.xs / 2;
 
 const useStyles = createStyles(colors => ({
-  rows: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.surfaceMuted },
+  rows: {
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.surfaceMuted,
+  },
   rowsContent: {},
   rowsHeader: {},
   cards: { padding: CARD_MARGIN, flexGrow: 1 },

@@ -20,7 +20,10 @@ export type DataQuery<T> = {
 };
 
 /** Returns the data to show. Cached data outlives a failed refetch, but not a 403 or a 404. */
-export function getVisibleData<T>({ data, error }: DataQuery<T>): T | undefined {
+export function getVisibleData<T>({
+  data,
+  error,
+}: DataQuery<T>): T | undefined {
   return hasErrorCode(error, 'forbidden', 'not_found') ? undefined : data;
 }
 
@@ -29,13 +32,34 @@ export function QueryState({ query }: { query: DataQuery<unknown> }) {
   const { t } = useTranslation();
   const { error } = query;
   if (hasErrorCode(error, 'forbidden')) {
-    return <StateMessage icon={icons.Lock} tone="neutral" title={t('common.states.forbidden')} message={t('errors.forbidden')} />;
+    return (
+      <StateMessage
+        icon={icons.Lock}
+        tone="neutral"
+        title={t('common.states.forbidden')}
+        message={t('errors.forbidden')}
+      />
+    );
   }
   if (hasErrorCode(error, 'not_found')) {
-    return <StateMessage icon={icons.SearchX} tone="neutral" title={t('common.states.deleted')} message={t('errors.not_found')} />;
+    return (
+      <StateMessage
+        icon={icons.SearchX}
+        tone="neutral"
+        title={t('common.states.deleted')}
+        message={t('errors.not_found')}
+      />
+    );
   }
   if (query.isPaused) {
-    return <StateMessage icon={icons.CloudOff} tone="warning" title={t('common.states.notSynced')} message={t('common.states.notSyncedHint')} />;
+    return (
+      <StateMessage
+        icon={icons.CloudOff}
+        tone="warning"
+        title={t('common.states.notSynced')}
+        message={t('common.states.notSyncedHint')}
+      />
+    );
   }
   if (error) {
     return (
@@ -44,14 +68,20 @@ export function QueryState({ query }: { query: DataQuery<unknown> }) {
         tone="error"
         title={t('common.states.failed')}
         message={getErrorText(error)}
-        action={{ label: t('common.tryAgain'), variant: 'neutral', onPress: () => query.refetch() }}
+        action={{
+          label: t('common.tryAgain'),
+          variant: 'neutral',
+          onPress: () => query.refetch(),
+        }}
       />
     );
   }
   return <Skeleton />;
 }
 
-type RefreshProps = Omit<RefreshControlProps, 'refreshing'> & { query: DataQuery<unknown> };
+type RefreshProps = Omit<RefreshControlProps, 'refreshing'> & {
+  query: DataQuery<unknown>;
+};
 
 /** Pull to refresh. On Android the scroll view hands itself in through the other props. */
 export function QueryRefreshControl({ query, ...props }: RefreshProps) {

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { ScrollContent } from '../layout';
-import { getVisibleData, QueryRefreshControl, QueryState, type DataQuery } from './QueryState';
+import {
+  getVisibleData,
+  QueryRefreshControl,
+  QueryState,
+  type DataQuery,
+} from './QueryState';
 
 type Props<T> = { query: DataQuery<T>; children(data: T): ReactNode };
 
@@ -15,7 +20,11 @@ export function QueryView<T>({ query, children }: Props<T>) {
 export function QueryScrollView<T>({ query, children }: Props<T>) {
   return (
     <QueryView query={query}>
-      {data => <ScrollContent refreshControl={<QueryRefreshControl query={query} />}>{children(data)}</ScrollContent>}
+      {data => (
+        <ScrollContent refreshControl={<QueryRefreshControl query={query} />}>
+          {children(data)}
+        </ScrollContent>
+      )}
     </QueryView>
   );
 }

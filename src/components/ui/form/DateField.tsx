@@ -1,5 +1,9 @@
 import { useState } from 'react';
-import { useController, type FieldError, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type FieldError,
+  type FieldValues,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../../adapters/context';
@@ -29,7 +33,16 @@ type InputProps = Limits & {
 };
 
 /** A labelled date (`YYYY-MM-DD`) or time (`HH:mm`), edited with the platform's picker. */
-export function DateInput({ label, hint, error, mode = 'date', value, onChange, emptyLabel, ...limits }: InputProps) {
+export function DateInput({
+  label,
+  hint,
+  error,
+  mode = 'date',
+  value,
+  onChange,
+  emptyLabel,
+  ...limits
+}: InputProps) {
   const { t } = useTranslation();
   const { datePicker } = useAdapters();
   // The picker's value while it is open.
@@ -50,9 +63,17 @@ export function DateInput({ label, hint, error, mode = 'date', value, onChange, 
   }
 
   const closePicker = () => setPendingValue(null);
-  const defaultValue = isDate ? (limits.minimumDate ?? getToday()) : DEFAULT_TIME;
+  const defaultValue = isDate
+    ? (limits.minimumDate ?? getToday())
+    : DEFAULT_TIME;
   const picker = pendingValue !== null && (
-    <datePicker.View {...limits} mode={mode} value={pendingValue} onChange={isDialog ? commitValue : setPendingValue} onDismiss={closePicker} />
+    <datePicker.View
+      {...limits}
+      mode={mode}
+      value={pendingValue}
+      onChange={isDialog ? commitValue : setPendingValue}
+      onDismiss={closePicker}
+    />
   );
 
   return (
@@ -64,26 +85,58 @@ export function DateInput({ label, hint, error, mode = 'date', value, onChange, 
         isInvalid={error !== undefined}
         onPress={() => setPendingValue(value || defaultValue)}
       />
-      {emptyLabel && value ? <Button variant="link" label={t('common.clearField', { label })} onPress={() => onChange(null)} /> : null}
+      {emptyLabel && value ? (
+        <Button
+          variant="link"
+          label={t('common.clearField', { label })}
+          onPress={() => onChange(null)}
+        />
+      ) : null}
       {isDialog ? (
         picker
       ) : (
-        <Sheet title={label} isVisible={pendingValue !== null} onClose={closePicker}>
+        <Sheet
+          title={label}
+          isVisible={pendingValue !== null}
+          onClose={closePicker}
+        >
           {picker}
-          <Button label={t('common.done')} onPress={() => commitValue(pendingValue)} />
+          <Button
+            label={t('common.done')}
+            onPress={() => commitValue(pendingValue)}
+          />
         </Sheet>
       )}
     </Field>
   );
 }
 
-type Props<Input extends FieldValues, Output> = FieldProps<Input, Output, string | null> & Limits & Pick<InputProps, 'mode'>;
+type Props<Input extends FieldValues, Output> = FieldProps<
+  Input,
+  Output,
+  string | null
+> &
+  Limits &
+  Pick<InputProps, 'mode'>;
 
-export function DateField<Input extends FieldValues, Output>({ control, name, ...inputProps }: Props<Input, Output>) {
+export function DateField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...inputProps
+}: Props<Input, Output>) {
   const { field, fieldState } = useController({ control, name });
-  return <DateInput {...inputProps} value={field.value} onChange={field.onChange} error={fieldState.error} />;
+  return (
+    <DateInput
+      {...inputProps}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error}
+    />
+  );
 }
 
-export function TimeField<Input extends FieldValues, Output>(props: FieldProps<Input, Output, string | null>) {
+export function TimeField<Input extends FieldValues, Output>(
+  props: FieldProps<Input, Output, string | null>,
+) {
   return <DateField {...props} mode="time" />;
 }

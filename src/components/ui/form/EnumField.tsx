@@ -11,10 +11,20 @@ import { Sheet } from '../Sheet';
 import { Field, type FieldProps } from './Field';
 import { SelectButton } from './SelectField';
 
-type Props<Input extends FieldValues, Output> = FieldProps<Input, Output, string> & { options: Option<string>[] };
+type Props<Input extends FieldValues, Output> = FieldProps<
+  Input,
+  Output,
+  string
+> & { options: Option<string>[] };
 
 /** Picks a value of a fixed set with the platform's picker: a dialog on Android, a wheel on iOS. */
-export function EnumField<Input extends FieldValues, Output>({ control, name, label, hint, options }: Props<Input, Output>) {
+export function EnumField<Input extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  options,
+}: Props<Input, Output>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name });
@@ -31,7 +41,11 @@ export function EnumField<Input extends FieldValues, Output>({ control, name, la
       style={!isWheel && styles.overlay}
     >
       {options.map(option => (
-        <Picker.Item key={option.value} label={option.label} value={option.value} />
+        <Picker.Item
+          key={option.value}
+          label={option.label}
+          value={option.value}
+        />
       ))}
     </Picker>
   );
@@ -40,7 +54,14 @@ export function EnumField<Input extends FieldValues, Output>({ control, name, la
     <Field label={label} hint={hint} error={fieldState.error}>
       <View>
         <View aria-hidden={!isWheel}>
-          <SelectButton label={label} valueText={options.find(option => option.value === field.value)?.label} isInvalid={fieldState.invalid} onPress={() => setIsOpen(isWheel)} />
+          <SelectButton
+            label={label}
+            valueText={
+              options.find(option => option.value === field.value)?.label
+            }
+            isInvalid={fieldState.invalid}
+            onPress={() => setIsOpen(isWheel)}
+          />
         </View>
         {!isWheel && picker}
       </View>
@@ -54,6 +75,11 @@ export function EnumField<Input extends FieldValues, Output>({ control, name, la
 
 const useStyles = createStyles(colors => ({
   // The native control takes the taps over the styled button. TalkBack skips a view with opacity 0.
-  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
+  overlay: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: 0.01,
+  },
   wheelItem: { color: colors.textPrimary },
 }));

@@ -1,5 +1,10 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import type { Control, FieldError, FieldPathByValue, FieldValues } from 'react-hook-form';
+import type {
+  Control,
+  FieldError,
+  FieldPathByValue,
+  FieldValues,
+} from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { createStyles, radius, spacing } from '../../../constants/theme';
@@ -15,7 +20,12 @@ export type FieldProps<Input extends FieldValues, Output, Value> = {
   hint?: string;
 };
 
-type Props = PropsWithChildren<{ label: string; hint?: string; error?: FieldError; accessory?: ReactNode }>;
+type Props = PropsWithChildren<{
+  label: string;
+  hint?: string;
+  error?: FieldError;
+  accessory?: ReactNode;
+}>;
 
 /** The label above a control, and the error or hint under it. */
 export function Field({ label, hint, error, accessory, children }: Props) {
@@ -33,7 +43,13 @@ export function Field({ label, hint, error, accessory, children }: Props) {
   );
 }
 
-export function FieldMessage({ error, hint }: { error?: FieldError; hint?: string }) {
+export function FieldMessage({
+  error,
+  hint,
+}: {
+  error?: FieldError;
+  hint?: string;
+}) {
   if (error) {
     return (
       <Text role="alert" aria-live="polite" variant="small" color="errorText">
@@ -52,12 +68,17 @@ export function FieldMessage({ error, hint }: { error?: FieldError; hint?: strin
 export function FieldRow({ children }: PropsWithChildren) {
   return (
     <Row gap="md" align="flex-start" wrap>
-      {Children.map(children, child => child && <View style={styles.rowItem}>{child}</View>)}
+      {Children.map(
+        children,
+        child => child && <View style={styles.rowItem}>{child}</View>,
+      )}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ rowItem: { flexGrow: 1, flexShrink: 1, flexBasis: 150 } });
+const styles = StyleSheet.create({
+  rowItem: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+});
 
 export const useControlStyles = createStyles(colors => ({
   box: {
@@ -69,6 +90,11 @@ export const useControlStyles = createStyles(colors => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
-  focused: { borderColor: colors.primaryText, outlineColor: colors.primaryText, outlineWidth: 1, outlineStyle: 'solid' },
+  focused: {
+    borderColor: colors.primaryText,
+    outlineColor: colors.primaryText,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+  },
   invalid: { borderColor: colors.errorText, outlineColor: colors.errorText },
 }));

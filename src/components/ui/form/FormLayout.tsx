@@ -2,7 +2,10 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../../constants/theme';
@@ -12,7 +15,12 @@ import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { useFormSubmit, type SubmitAction } from './useFormSubmit';
 
-type Props<Input extends FieldValues, Output, Result, SecondaryResult> = PropsWithChildren<{
+type Props<
+  Input extends FieldValues,
+  Output,
+  Result,
+  SecondaryResult,
+> = PropsWithChildren<{
   title: string;
   form: UseFormReturn<Input, unknown, Output>;
   primaryAction: SubmitAction<Output, Result>;
@@ -21,7 +29,12 @@ type Props<Input extends FieldValues, Output, Result, SecondaryResult> = PropsWi
 }>;
 
 /** A form screen: keeps the focused field and the buttons above the keyboard, and shows failures. */
-export function FormLayout<Input extends FieldValues, Output, Result, SecondaryResult>({
+export function FormLayout<
+  Input extends FieldValues,
+  Output,
+  Result,
+  SecondaryResult,
+>({
   title,
   form,
   primaryAction,
@@ -33,7 +46,10 @@ export function FormLayout<Input extends FieldValues, Output, Result, SecondaryR
   const { submit, runningLabel, failure } = useFormSubmit(form);
 
   const getButtonProps = <T,>(action: SubmitAction<Output, T>) => ({
-    label: failure?.canRetry && failure.label === action.label ? t('common.tryAgain') : action.label,
+    label:
+      failure?.canRetry && failure.label === action.label
+        ? t('common.tryAgain')
+        : action.label,
     requiresOnline: true,
     isLoading: runningLabel === action.label,
     disabled: runningLabel !== null,
@@ -41,7 +57,12 @@ export function FormLayout<Input extends FieldValues, Output, Result, SecondaryR
   });
 
   return (
-    <Screen title={title} leading="close" fill="surface" actions={headerActions}>
+    <Screen
+      title={title}
+      leading="close"
+      fill="surface"
+      actions={headerActions}
+    >
       <FormBody
         footer={
           <>
@@ -50,7 +71,9 @@ export function FormLayout<Input extends FieldValues, Output, Result, SecondaryR
                 <Notice tone="error" message={failure.text} />
               </View>
             )}
-            {secondaryAction && <Button variant="neutral" {...getButtonProps(secondaryAction)} />}
+            {secondaryAction && (
+              <Button variant="neutral" {...getButtonProps(secondaryAction)} />
+            )}
             <Button grow {...getButtonProps(primaryAction)} />
           </>
         }
@@ -62,7 +85,10 @@ export function FormLayout<Input extends FieldValues, Output, Result, SecondaryR
 }
 
 /** Scrolling fields above a bar that follows the keyboard. */
-export function FormBody({ footer, children }: PropsWithChildren<{ footer: ReactNode }>) {
+export function FormBody({
+  footer,
+  children,
+}: PropsWithChildren<{ footer: ReactNode }>) {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
@@ -75,7 +101,10 @@ export function FormBody({ footer, children }: PropsWithChildren<{ footer: React
       >
         {children}
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: bottom }} onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+      <KeyboardStickyView
+        offset={{ opened: bottom }}
+        onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+      >
         <BottomBar>{footer}</BottomBar>
       </KeyboardStickyView>
     </>

@@ -17,10 +17,21 @@ const KEYBOARDS = {
   code: { autoCapitalize: 'characters', autoCorrect: false },
 } satisfies Record<string, TextInputProps>;
 
-type InputProps = TextInputProps & { kind?: keyof typeof KEYBOARDS; isInvalid?: boolean; ref?: Ref<TextInput> };
+type InputProps = TextInputProps & {
+  kind?: keyof typeof KEYBOARDS;
+  isInvalid?: boolean;
+  ref?: Ref<TextInput>;
+};
 
 /** A bordered text input with the keyboard of its `kind`. */
-export function Input({ kind = 'text', isInvalid, style, onFocus, onBlur, ...props }: InputProps) {
+export function Input({
+  kind = 'text',
+  isInvalid,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps) {
   const controlStyles = useControlStyles();
   const styles = useStyles();
   const colors = useColors();
@@ -51,16 +62,36 @@ export function Input({ kind = 'text', isInvalid, style, onFocus, onBlur, ...pro
   );
 }
 
-type Props<Values extends FieldValues, Output> = FieldProps<Values, Output, string> &
+type Props<Values extends FieldValues, Output> = FieldProps<
+  Values,
+  Output,
+  string
+> &
   Omit<InputProps, 'value' | 'onChangeText' | 'ref'> & {
     /** Shows a counter of code points against this limit. */
     counterLimit?: number;
   };
 
-export function TextField<Values extends FieldValues, Output>({ control, name, label, hint, counterLimit, ...inputProps }: Props<Values, Output>) {
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  counterLimit,
+  ...inputProps
+}: Props<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
   return (
-    <Field label={label} hint={hint} error={fieldState.error} accessory={counterLimit ? <Counter text={field.value} limit={counterLimit} /> : null}>
+    <Field
+      label={label}
+      hint={hint}
+      error={fieldState.error}
+      accessory={
+        counterLimit ? (
+          <Counter text={field.value} limit={counterLimit} />
+        ) : null
+      }
+    >
       <Input
         ref={field.ref}
         aria-label={label}
@@ -77,7 +108,11 @@ export function TextField<Values extends FieldValues, Output>({ control, name, l
 function Counter({ text, limit }: { text: string; limit: number }) {
   const length = [...text.trim()].length;
   return (
-    <Text variant="caption" color={length > limit ? 'errorText' : 'textSecondary'} isNumeric>
+    <Text
+      variant="caption"
+      color={length > limit ? 'errorText' : 'textSecondary'}
+      isNumeric
+    >
       {`${length} / ${limit}`}
     </Text>
   );
@@ -85,5 +120,9 @@ function Counter({ text, limit }: { text: string; limit: number }) {
 
 const useStyles = createStyles(colors => ({
   input: { fontSize: 16, color: colors.textPrimary },
-  multiline: { minHeight: 88, paddingTop: spacing.md, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 88,
+    paddingTop: spacing.md,
+    textAlignVertical: 'top',
+  },
 }));

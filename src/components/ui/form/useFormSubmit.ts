@@ -1,6 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
+import {
+  useFormState,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { v4 as generateId } from 'uuid';
@@ -23,7 +28,9 @@ export type SubmitAction<Output, Result> = {
 type Failure = { label: string; text: string; canRetry: boolean };
 
 /** Submits a form once at a time, shows refusals at their fields, and guards unsaved changes. */
-export function useFormSubmit<Input extends FieldValues, Output>(form: UseFormReturn<Input, unknown, Output>) {
+export function useFormSubmit<Input extends FieldValues, Output>(
+  form: UseFormReturn<Input, unknown, Output>,
+) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -56,7 +63,8 @@ export function useFormSubmit<Input extends FieldValues, Output>(form: UseFormRe
   }
 
   function showFieldErrors(error: unknown) {
-    const isFormField = (name: string): name is Path<Input> => name.replace(/\..*/, '') in form.getValues();
+    const isFormField = (name: string): name is Path<Input> =>
+      name.replace(/\..*/, '') in form.getValues();
     getFieldErrors(error).forEach(([name, reason], index) => {
       if (isFormField(name)) {
         form.setError(name, { message: reason }, { shouldFocus: index === 0 });
@@ -64,7 +72,10 @@ export function useFormSubmit<Input extends FieldValues, Output>(form: UseFormRe
     });
   }
 
-  async function saveValues<Result>(action: SubmitAction<Output, Result>, values: Output) {
+  async function saveValues<Result>(
+    action: SubmitAction<Output, Result>,
+    values: Output,
+  ) {
     try {
       createId.current ??= generateId();
       const result = await action.save(values, createId.current);
