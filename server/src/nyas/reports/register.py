@@ -3,7 +3,7 @@
 from datetime import datetime, time
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Index, func, select
+from sqlalchemy import Index, any_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas.core.database import fetch_one, select_fields
@@ -35,9 +35,13 @@ async def list_receipt_register(
         datetime.combine(query.date_from, time.min, time_zone),
         datetime.combine(query.date_to, time.max, time_zone),
     )
+    # As an array, so that the planner starts from the range and not from the first number ever.
+    donation_ids = func.array(
+        select(Donation.id).where(is_in_range).correlate(None).scalar_subquery()
+    )
     page = await fetch_page(
         session,
-        SELECT_ENTRIES.where(is_in_range),
+        SELECT_ENTRIES.where(Receipt.donation_id == any_(donation_ids)),
         RegisterEntry,
         query=query,
         sort_key=[Receipt.sequence_number],

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import any_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas import tax
@@ -45,10 +45,11 @@ class ReadyDonor(ApiModel):
 async def list_statement_rows(session: AsyncSession, query: StatementQuery) -> Page[StatementRow]:
     """List one row for each donor, donation type, mode and approval, ordered by donor name."""
     is_counted = is_counted_in_year(query.tax_year)
-    has_donation = exists().where(Donation.donor_id == Donor.id, is_counted)
+    # As an array, so that the planner reads the year once and not each donor's whole history.
+    donor_ids = func.array(select(Donation.donor_id).where(is_counted).distinct().scalar_subquery())
     donors = await fetch_page(
         session,
-        select_fields(Donor, ReadyDonor).where(IS_DONOR_READY, has_donation),
+        select_fields(Donor, ReadyDonor).where(IS_DONOR_READY, Donor.id == any_(donor_ids)),
         ReadyDonor,
         query=query,
         sort_key=[Donor.lower_name, Donor.id],
