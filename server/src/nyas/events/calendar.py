@@ -72,12 +72,12 @@ async def _load_overlapping_series(
     is_moved_into_range = (OccurrenceOverride.end > range_start) & (
         OccurrenceOverride.start < range_end
     )
-    event_ids = (
-        select(Event.id)
-        .where(is_scheduled_in_range)
-        .union(select(OccurrenceOverride.event_id).where(is_moved_into_range))
+    # A separate query: with a subquery in its place, PostgreSQL scans all events.
+    moved_ids = await session.scalars(
+        select(OccurrenceOverride.event_id).where(is_moved_into_range)
     )
-    events = (await session.scalars(select(Event).where(Event.id.in_(event_ids)))).all()
+    is_in_range = is_scheduled_in_range | Event.id.in_(set(moved_ids))
+    events = (await session.scalars(select(Event).where(is_in_range))).all()
 
     # An occurrence that starts before the range can last into it.
     max_duration = max((event.end - event.start for event in events), default=timedelta(0))
