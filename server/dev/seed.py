@@ -10,7 +10,7 @@ from sqlalchemy import exists, select
 from dev.accounts import STAFF_BY_ROLE, sign_in_staff
 from dev.adapters import FakeAdapters
 from dev.database import prepare_dev_database
-from dev.demo import broadcasts, donations, events, gallery, people, posts, showcase
+from dev.demo import broadcasts, donations, events, gallery, people, posts, showcase, treasury
 from dev.demo.context import Demo
 from dev.settings import build_dev_settings
 from nyas.app import create_app
@@ -20,7 +20,7 @@ from nyas.core.logging import configure_logging
 from nyas.core.permissions import Role
 from nyas.core.settings import Settings
 
-DEMO_MODULES = (donations, people, events, posts, broadcasts, gallery, showcase)
+DEMO_MODULES = (donations, treasury, people, events, posts, broadcasts, gallery, showcase)
 
 
 async def seed_demo_trust(settings: Settings) -> bool:
@@ -41,7 +41,7 @@ async def seed_demo_trust(settings: Settings) -> bool:
         ) as client:
             now = context.get_now()
             for module in DEMO_MODULES:
-                demo = Demo(client, adapters, now, random.Random(module.__name__))
+                demo = Demo(client, context, adapters, now, random.Random(module.__name__))
                 demo.set_age(timedelta(0))
                 await module.create_demo_data(demo)
         return True

@@ -8,6 +8,7 @@ from typing import Any
 import httpx
 
 from dev.adapters import FakeAdapters
+from nyas.core.context import AppContext
 
 FIRST_NAMES = (
     "Anita", "Arjun", "Asha", "Divya", "Geeta", "Harish", "Kiran", "Lata", "Manoj", "Nisha",
@@ -24,6 +25,7 @@ HINDI_NAMES = ("सुरेश त्रिवेदी", "कमला दे�
 class Demo:
     # Signed in as the Super Admin.
     client: httpx.AsyncClient
+    context: AppContext
     adapters: FakeAdapters
     # The real time, in the trust's zone.
     now: datetime

@@ -30,14 +30,16 @@ async def send_push(push_sender: PushSender | None, broadcast: Broadcast) -> Out
     except TimeoutError:
         message = f"PushSender.send did not return within {SEND_TIMEOUT_SECONDS} seconds"
         return _build_failure(DeliveryErrorCode.TIMEOUT, message)
+    except ConnectionError as error:
+        return _build_failure(DeliveryErrorCode.UNREACHABLE, _describe_exception(error))
     except Exception as error:
         log_exception("push_failed", error)
-        is_unreachable = isinstance(error, ConnectionError)
-        # An exception's message can hold the provider's API key, so only its type is kept.
-        return _build_failure(
-            DeliveryErrorCode.UNREACHABLE if is_unreachable else DeliveryErrorCode.REFUSED,
-            f"PushSender.send raised {type(error).__name__}",
-        )
+        return _build_failure(DeliveryErrorCode.REFUSED, _describe_exception(error))
+
+
+def _describe_exception(error: Exception) -> str:
+    # An exception's message can hold the provider's API key, so only its type is kept.
+    return f"PushSender.send raised {type(error).__name__}"
 
 
 def _build_failure(error_code: DeliveryErrorCode, error: str) -> Outcome:
