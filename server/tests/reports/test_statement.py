@@ -41,6 +41,7 @@ async def test_row_has_the_portals_values(admin):
             "donationType": "Others",
             "mode": "Electronic modes including account payee cheque/draft",
             "amount": 5001_00,
+            "donationCount": 1,
         }
     ]
 

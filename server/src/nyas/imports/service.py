@@ -147,7 +147,10 @@ async def _record_change(
         action=action,
         new_values=new_values,
     )
-    await publish_event(session, f"import.{action}", ledger_import.id, Permission.DONATIONS)
+    # A "donation" event, so that clients refetch everything that follows the ledger.
+    await publish_event(
+        session, f"donation.import_{action}", ledger_import.id, Permission.DONATIONS
+    )
 
 
 def _build_result(ledger: ParsedLedger, plan: ImportPlan) -> ImportResult:

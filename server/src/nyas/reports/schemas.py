@@ -158,3 +158,4 @@ class StatementRow(ApiModel):
     donation_type: str
     mode: str
     amount: int
+    donation_count: int = Field(description="How many donations the row sums; not filed.")

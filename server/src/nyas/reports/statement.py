@@ -58,7 +58,7 @@ async def list_statement_rows(session: AsyncSession, query: StatementQuery) -> P
     is_cash = (Donation.method == PaymentMethod.CASH).label("is_cash")
     grouping = (Donation.donor_id, Donation.donation_type, is_cash)
     result = await session.execute(
-        select(*grouping, TaxApproval, func.sum(Donation.amount).label("amount"))
+        select(*grouping, TaxApproval, func.sum(Donation.amount), func.count())
         .select_from(Donation)
         .outerjoin(TaxApproval, IS_COVERED_BY_APPROVAL)
         .where(is_counted, Donation.donor_id.in_(donor.id for donor in donors.items))
@@ -81,9 +81,10 @@ async def list_statement_rows(session: AsyncSession, query: StatementQuery) -> P
             donation_type=DONATION_TYPES[donation_type],
             mode=CASH_MODE if is_cash_mode else ELECTRONIC_MODE,
             amount=amount,
+            donation_count=count,
         )
         for donor in donors.items
-        for _, donation_type, is_cash_mode, approval, amount in sums_by_donor[donor.id]
+        for _, donation_type, is_cash_mode, approval, amount, count in sums_by_donor[donor.id]
     ]
     return Page(items=items, next_cursor=donors.next_cursor)
 
