@@ -1,4 +1,4 @@
-export { Fragment as GalleryProvider } from 'react';
+export { UploadProvider as GalleryProvider } from '../../components/media/UploadProvider';
 
 export const galleryModules = {};
 export const galleryScreens = {};
