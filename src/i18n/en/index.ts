@@ -1,6 +1,7 @@
 import type { ErrorCode } from '../../api/errors';
 import { broadcasts } from './broadcasts';
 import { common } from './common';
+import { donationForm } from './donationForm';
 import { donations } from './donations';
 import { events } from './events';
 import { gallery } from './gallery';
@@ -15,6 +16,7 @@ export const en = {
   ...common.texts,
   ...shell.texts,
   ...donations.texts,
+  ...donationForm.texts,
   ...receipts.texts,
   ...treasury.texts,
   ...people.texts,
