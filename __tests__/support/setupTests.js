@@ -3,6 +3,7 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+const realFetch = global.fetch;
 let consoleMessages;
 
 beforeEach(() => {
@@ -20,5 +21,6 @@ beforeEach(() => {
 });
 
 afterEach(() => {
+  global.fetch = realFetch;
   expect(consoleMessages).toEqual([]);
 });

@@ -1,10 +1,18 @@
 import axios, { type AxiosError, type AxiosRequestConfig } from 'axios';
 
-import { ApiError } from './errors';
+import { ApiError, type ErrorCode } from './errors';
 import type { ErrorResponse } from './schema';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
-const GATEWAY_STATUSES = [502, 503, 504];
+const PROXY_ERROR_CODES: Record<number, ErrorCode> = {
+  413: 'too_large',
+  502: 'unreachable',
+  503: 'unreachable',
+  504: 'timeout',
+};
+
+// A download's error arrives as bytes.
+type ErrorBody = Partial<ErrorResponse> | ArrayBuffer;
 
 export type Connection = {
   serverAddress: string;
@@ -50,7 +58,7 @@ export async function sendRequest<T>(config: AxiosRequestConfig): Promise<T> {
     return response.data;
   } catch (error) {
     if (
-      !axios.isAxiosError<Partial<ErrorResponse>>(error) ||
+      !axios.isAxiosError<ErrorBody>(error) ||
       error.code === 'ERR_CANCELED'
     ) {
       throw error;
@@ -65,32 +73,40 @@ function convertError({
   code,
   message,
   response,
-}: AxiosError<Partial<ErrorResponse>>): ApiError {
+}: AxiosError<ErrorBody>): ApiError {
   if (!response) {
     const isTimeout = code === 'ECONNABORTED' || code === 'ETIMEDOUT';
     return new ApiError(isTimeout ? 'timeout' : 'unreachable', message);
   }
-  const { status, data } = response;
-  if (data?.code) {
-    return new ApiError(
-      data.code,
-      data.message ?? message,
-      status,
-      data.params,
-    );
+  const { status, data, headers } = response;
+  if (String(headers['content-type']).includes('json')) {
+    const body: Partial<ErrorResponse> = isBytes(data)
+      ? JSON.parse(decodeUtf8(data))
+      : data;
+    if (body.code) {
+      return new ApiError(
+        body.code,
+        body.message ?? message,
+        status,
+        body.params,
+      );
+    }
   }
-  // The body is not the API's JSON: it comes from a proxy, or was requested as bytes.
-  const codesByStatus = {
-    401: 'unauthenticated',
-    403: 'forbidden',
-    404: 'not_found',
-    413: 'too_large',
-  } as const;
-  const fallbackCode = GATEWAY_STATUSES.includes(status)
-    ? 'unreachable'
-    : 'unexpected';
-  const entry = Object.entries(codesByStatus).find(
-    ([key]) => Number(key) === status,
+  // The answer comes from a proxy in front of the server.
+  return new ApiError(
+    PROXY_ERROR_CODES[status] ?? 'unexpected',
+    message,
+    status,
   );
-  return new ApiError(entry?.[1] ?? fallbackCode, message, status);
+}
+
+const isBytes = (body: ErrorBody): body is ArrayBuffer => 'byteLength' in body;
+
+// Hermes has no TextDecoder.
+function decodeUtf8(buffer: ArrayBuffer): string {
+  const escapes = Array.from(
+    new Uint8Array(buffer),
+    byte => `%${byte.toString(16).padStart(2, '0')}`,
+  );
+  return decodeURIComponent(escapes.join(''));
 }

@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { fill, pickDate, press, renderApp, server, setTime } from '../../support/app';
+import {
+  fill,
+  pickDate,
+  press,
+  renderApp,
+  server,
+  setTime,
+} from '../../support/app';
+import { failRequest, interceptRequests } from '../../support/network';
 
 let admin;
 
@@ -30,7 +38,9 @@ test('the amount is shown in words as it is typed', async () => {
 test('an amount over the limit names the limit', async () => {
   await openForm({ amount: '10,00,00,000.01' });
 
-  expect(screen.getByText('One donation can be at most ₹10,00,00,000.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('One donation can be at most ₹10,00,00,000.'),
+  ).toBeOnTheScreen();
 });
 
 test('an empty form marks the amount and the donor together', async () => {
@@ -45,7 +55,9 @@ test('the default date is the Indian one on a phone in Los Angeles', async () =>
   await setTime('2027-01-01T00:10:00+05:30');
   await openForm();
 
-  expect(await saveAndListDonations()).toMatchObject([{ date: '2027-01-01', amount: 5001_00 }]);
+  expect(await saveAndListDonations()).toMatchObject([
+    { date: '2027-01-01', amount: 5001_00 },
+  ]);
 });
 
 test('a picked date is saved unchanged', async () => {
@@ -56,12 +68,19 @@ test('a picked date is saved unchanged', async () => {
 });
 
 test('choosing a suggestion records the donation for that donor', async () => {
-  const { donorId } = await admin.post('/donations', { donorName: 'Anita Deshpande', amount: 100, method: 'upi' });
+  const { donorId } = await admin.post('/donations', {
+    donorName: 'Anita Deshpande',
+    amount: 100,
+    method: 'upi',
+  });
   await openForm({ donor: 'anita d' });
 
   await press(/Anita Deshpande/);
 
-  expect(await saveAndListDonations()).toMatchObject([{ donorId }, { donorId }]);
+  expect(await saveAndListDonations()).toMatchObject([
+    { donorId },
+    { donorId },
+  ]);
 });
 
 test('an invalid PAN is refused at its field', async () => {
@@ -92,7 +111,9 @@ test('a donation box drops the typed donor and offers no receipt', async () => {
   await press('Donation box collection', 'switch');
 
   expect(screen.queryByText('Save and generate receipt')).toBeNull();
-  expect(await saveAndListDonations()).toMatchObject([{ isDonationBox: true, donorId: null }]);
+  expect(await saveAndListDonations()).toMatchObject([
+    { isDonationBox: true, donorId: null },
+  ]);
 });
 
 test('"Add another" opens an empty form', async () => {
@@ -106,13 +127,9 @@ test('"Add another" opens an empty form', async () => {
 
 test('a retry after a lost answer leaves one donation', async () => {
   await openForm();
-  const { fetch } = global;
-  jest.spyOn(global, 'fetch').mockImplementation(async (request, ...options) => {
-    const response = await fetch(request, ...options);
-    if (request.method === 'POST' && response.status === 201) {
-      throw new TypeError('Network request failed');
-    }
-    return response;
+  interceptRequests(async (request, send) => {
+    const response = await send();
+    return response.status === 201 ? failRequest() : response;
   });
   await press('Save');
 

@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import fieldLimits from '../../api/fieldLimits.json';
-import { createStyles, radius, spacing, useColors } from '../../constants/theme';
+import {
+  createStyles,
+  radius,
+  spacing,
+  useColors,
+} from '../../constants/theme';
 import { getFieldErrorText } from '../../i18n/errorText';
 import { formatAmountInWords } from '../../utils/amountInWords';
 import { formatAmount, formatRupees, parseRupees } from '../../utils/numbers';
@@ -17,7 +22,10 @@ export function AmountPanel({ form }: { form: DonationForm }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const { field, fieldState } = useController({ control: form.control, name: 'amount' });
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'amount',
+  });
   const amount = parseRupees(field.value);
   const isOverLimit = amount !== null && amount > MAX_AMOUNT;
 
@@ -46,15 +54,27 @@ export function AmountPanel({ form }: { form: DonationForm }) {
         value={field.value && `₹${field.value}`}
         onChangeText={text => field.onChange(text.replace(/₹\s*/g, ''))}
         // Grouping the digits while they are typed would move the caret.
-        onBlur={() => amount && !isOverLimit && field.onChange(formatAmount(amount))}
+        onBlur={() =>
+          amount && !isOverLimit && field.onChange(formatAmount(amount))
+        }
         style={styles.input}
       />
-      <Text aria-live="polite" variant="small" color={fieldState.error || isOverLimit ? 'errorText' : 'textBody'} align="center">
+      <Text
+        aria-live="polite"
+        variant="small"
+        color={fieldState.error || isOverLimit ? 'errorText' : 'textBody'}
+        align="center"
+      >
         {getCaption()}
       </Text>
       <Row justify="center" gap="xs" wrap style={styles.chips}>
         {CUSTOMARY_AMOUNTS.map(customaryAmount => (
-          <Chip key={customaryAmount} label={formatRupees(customaryAmount)} isSelected={customaryAmount === amount} onPress={() => field.onChange(formatAmount(customaryAmount))} />
+          <Chip
+            key={customaryAmount}
+            label={formatRupees(customaryAmount)}
+            isSelected={customaryAmount === amount}
+            onPress={() => field.onChange(formatAmount(customaryAmount))}
+          />
         ))}
       </Row>
     </View>
@@ -62,7 +82,21 @@ export function AmountPanel({ form }: { form: DonationForm }) {
 }
 
 const useStyles = createStyles(colors => ({
-  panel: { padding: spacing.md, paddingTop: spacing.lg, borderRadius: radius.card, backgroundColor: colors.primarySurface },
-  input: { minHeight: 48, padding: 0, fontSize: 36, fontWeight: '700', textAlign: 'center', color: colors.primaryText, outlineWidth: 0, outlineStyle: 'solid' },
+  panel: {
+    padding: spacing.md,
+    paddingTop: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.primarySurface,
+  },
+  input: {
+    minHeight: 48,
+    padding: 0,
+    fontSize: 36,
+    fontWeight: '700',
+    textAlign: 'center',
+    color: colors.primaryText,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   chips: { marginTop: spacing.sm },
 }));

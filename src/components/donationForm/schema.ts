@@ -2,10 +2,20 @@ import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import fieldLimits from '../../api/fieldLimits.json';
-import { donationTypeValues, paymentMethodValues, taxIdTypeValues, type DonationCreate, type DonationRead } from '../../api/schema';
+import {
+  donationTypeValues,
+  paymentMethodValues,
+  taxIdTypeValues,
+  type DonationCreate,
+  type DonationRead,
+} from '../../api/schema';
 import { getToday } from '../../utils/dates';
 import { formatAmount } from '../../utils/numbers';
-import { buildAmount, buildOptionalText, buildRequiredText } from '../../utils/validation';
+import {
+  buildAmount,
+  buildOptionalText,
+  buildRequiredText,
+} from '../../utils/validation';
 
 const limits = fieldLimits.DonationReenter;
 
@@ -30,10 +40,18 @@ export const donationSchema = z
     // Null unless the form replaces a donation.
     voidReason: buildRequiredText(limits.voidReason).nullable(),
   })
-  .refine(values => values.isDonationBox || values.donorName, { path: ['donorName'], message: 'missing', when: () => true });
+  .refine(values => values.isDonationBox || values.donorName, {
+    path: ['donorName'],
+    message: 'missing',
+    when: () => true,
+  });
 
 export type DonationValues = z.output<typeof donationSchema>;
-export type DonationForm = UseFormReturn<z.input<typeof donationSchema>, unknown, DonationValues>;
+export type DonationForm = UseFormReturn<
+  z.input<typeof donationSchema>,
+  unknown,
+  DonationValues
+>;
 
 export const EMPTY_DONOR_DETAILS = {
   donorPhone: '',
@@ -44,7 +62,10 @@ export const EMPTY_DONOR_DETAILS = {
   donorIsForeignSource: false,
 } as const;
 
-export function getDefaultValues(donation: DonationRead | undefined, isReentry: boolean): z.input<typeof donationSchema> {
+export function getDefaultValues(
+  donation: DonationRead | undefined,
+  isReentry: boolean,
+): z.input<typeof donationSchema> {
   return {
     ...EMPTY_DONOR_DETAILS,
     amount: donation ? formatAmount(donation.amount) : '',
@@ -62,9 +83,28 @@ export function getDefaultValues(donation: DonationRead | undefined, isReentry: 
 }
 
 /** Leaves out the donor of a donation box, whose fields the form hides. */
-export function buildDonationBody(values: DonationValues): DonationCreate & { date: string } {
-  const { amount, isDonationBox, method, date, campaignId, donationType, paperReceiptNo } = values;
-  const { donorId, donorName, donorPhone, donorEmail, donorAddress, donorTaxIdType, donorTaxId, donorIsForeignSource } = values;
+export function buildDonationBody(
+  values: DonationValues,
+): DonationCreate & { date: string } {
+  const {
+    amount,
+    isDonationBox,
+    method,
+    date,
+    campaignId,
+    donationType,
+    paperReceiptNo,
+  } = values;
+  const {
+    donorId,
+    donorName,
+    donorPhone,
+    donorEmail,
+    donorAddress,
+    donorTaxIdType,
+    donorTaxId,
+    donorIsForeignSource,
+  } = values;
   return {
     amount,
     isDonationBox,
@@ -74,6 +114,15 @@ export function buildDonationBody(values: DonationValues): DonationCreate & { da
     donationType,
     paperReceiptNo,
     paymentReference: values.paymentReference,
-    ...(!isDonationBox && { donorId, donorName, donorPhone, donorEmail, donorAddress, donorTaxIdType, donorTaxId, donorIsForeignSource }),
+    ...(!isDonationBox && {
+      donorId,
+      donorName,
+      donorPhone,
+      donorEmail,
+      donorAddress,
+      donorTaxIdType,
+      donorTaxId,
+      donorIsForeignSource,
+    }),
   };
 }

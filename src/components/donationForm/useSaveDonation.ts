@@ -1,7 +1,8 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCreateDonation, useReenterDonation, useUpdateDonation } from '../../api/donations';
+import { useCreateDonation, useUpdateDonation } from '../../api/donations';
+import { useReenterDonation } from '../../api/reentry';
 import { hasErrorCode } from '../../api/errors';
 import type { DonationRead } from '../../api/schema';
 import { getErrorText } from '../../i18n/errorText';
@@ -19,7 +20,8 @@ export function useSaveDonation(donation: DonationRead | undefined) {
   const acknowledgedValues = useRef<string | null>(null);
 
   function sendRequest(values: DonationValues, newId: string) {
-    const cashLimitAcknowledged = acknowledgedValues.current === JSON.stringify(values);
+    const cashLimitAcknowledged =
+      acknowledgedValues.current === JSON.stringify(values);
     const body = { ...buildDonationBody(values), cashLimitAcknowledged };
     if (!donation) {
       return createDonation.mutateAsync({ ...body, id: newId });
@@ -27,10 +29,18 @@ export function useSaveDonation(donation: DonationRead | undefined) {
     if (values.voidReason === null) {
       return updateDonation.mutateAsync({ ...body, id: donation.id });
     }
-    return reenterDonation.mutateAsync({ ...body, id: newId, replacesId: donation.id, voidReason: values.voidReason });
+    return reenterDonation.mutateAsync({
+      ...body,
+      id: newId,
+      replacesId: donation.id,
+      voidReason: values.voidReason,
+    });
   }
 
-  return async (values: DonationValues, newId: string): Promise<DonationRead | null> => {
+  return async (
+    values: DonationValues,
+    newId: string,
+  ): Promise<DonationRead | null> => {
     try {
       return await sendRequest(values, newId);
     } catch (error) {
