@@ -5,7 +5,7 @@ const openApi = require('../../server/openapi.json');
 const LIMIT_KEYS = ['maxLength', 'maxItems', 'minimum', 'maximum'];
 
 function getLimits(property) {
-  const variants = [property, ...(property.anyOf ?? [])];
+  const variants = [property, property.items ?? {}, ...(property.anyOf ?? [])];
   const entries = variants.flatMap(Object.entries);
   return Object.fromEntries(
     entries.filter(([key]) => LIMIT_KEYS.includes(key)),

@@ -8,10 +8,12 @@ import type { ExportFormat, ExportSpec } from './writeExport';
 type Props<Row> = Omit<ExportSpec<Row>, 'format'> & {
   /** Says which rows the file will hold. */
   description?: string;
+  /** Tells several buttons on one screen apart. */
+  label?: string;
 };
 
 /** The header button that exports rows as CSV or XLSX. */
-export function ExportButton<Row>({ description, ...spec }: Props<Row>) {
+export function ExportButton<Row>({ description, label, ...spec }: Props<Row>) {
   const { t } = useTranslation();
   const startExport = useExport();
   const [isOpen, setIsOpen] = useState(false);
@@ -21,11 +23,11 @@ export function ExportButton<Row>({ description, ...spec }: Props<Row>) {
     <>
       <IconButton
         icon={icons.Share}
-        label={t('common.export.action')}
+        label={label ?? t('common.export.action')}
         onPress={() => setIsOpen(true)}
       />
       <ActionSheet
-        title={t('common.export.action')}
+        title={label ?? t('common.export.action')}
         message={description}
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}

@@ -21,6 +21,8 @@ export type ExportSpec<Row> = {
   reconciliation?: {
     /** Null for a row that counts in no total. */
     getAmount(row: Row): number | null;
+    /** How many donations a row sums. The default is one. */
+    getCount?(row: Row): number;
     fetchTotals(signal: AbortSignal): Promise<LedgerTotals | null>;
   };
 };
@@ -68,11 +70,14 @@ async function writePages<Row>(
       ? { items: rows, nextCursor: null }
       : await rows.fetchPage({ cursor, limit: EXPORT_PAGE_SIZE }, signal);
     await writer.appendRows(
-      page.items.map(row => columns.map(column => column.getValue(row))),
+      page.items.map((row, index) =>
+        columns.map(column => column.getValue(row, rowCount + index)),
+      ),
     );
     for (const row of page.items) {
       const amount = reconciliation?.getAmount(row) ?? null;
-      totals.donationCount += amount === null ? 0 : 1;
+      totals.donationCount +=
+        amount === null ? 0 : (reconciliation?.getCount?.(row) ?? 1);
       totals.totalAmount += amount ?? 0;
     }
     rowCount += page.items.length;

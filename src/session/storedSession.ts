@@ -63,7 +63,7 @@ export async function openAccountStores(
   if (storageKey?.owner !== owner) {
     await clearNamespace(adapters, 'cache');
     await clearNamespace(adapters, 'drafts');
-    await adapters.files.eraseAll();
+    await eraseDownloads(adapters);
     storageKey = { owner, key: adapters.cipher.generateKey() };
     await adapters.keystore.setItem(STORAGE_KEY, JSON.stringify(storageKey));
   }
@@ -78,7 +78,11 @@ export async function eraseCachedData(
   stores: AccountStores,
 ): Promise<void> {
   await stores.cache.clear();
-  await adapters.files.eraseAll();
+  await eraseDownloads(adapters);
+}
+
+async function eraseDownloads({ files, remoteImage }: Adapters): Promise<void> {
+  await Promise.all([files.eraseAll(), remoteImage.eraseCache()]);
 }
 
 /** Forgets the token and the cache. Drafts stay, for the same account's next sign-in. */

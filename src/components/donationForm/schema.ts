@@ -14,7 +14,7 @@ import { formatAmount } from '../../utils/numbers';
 import {
   buildAmount,
   buildOptionalText,
-  buildRequiredText,
+  buildText,
 } from '../../utils/validation';
 
 const limits = fieldLimits.DonationReenter;
@@ -37,11 +37,16 @@ export const donationSchema = z
     paymentReference: buildOptionalText(limits.paymentReference),
     donationType: z.enum(donationTypeValues),
     paperReceiptNo: buildOptionalText(limits.paperReceiptNo),
-    // Null unless the form replaces a donation.
-    voidReason: buildRequiredText(limits.voidReason).nullable(),
+    isReentry: z.boolean(),
+    voidReason: buildText(limits.voidReason),
   })
   .refine(values => values.isDonationBox || values.donorName, {
     path: ['donorName'],
+    message: 'missing',
+    when: () => true,
+  })
+  .refine(values => !values.isReentry || values.voidReason, {
+    path: ['voidReason'],
     message: 'missing',
     when: () => true,
   });
@@ -78,7 +83,8 @@ export function getDefaultValues(
     paymentReference: donation?.paymentReference ?? '',
     donationType: donation?.donationType ?? 'general',
     paperReceiptNo: donation?.paperReceiptNo ?? '',
-    voidReason: isReentry ? '' : null,
+    isReentry,
+    voidReason: '',
   };
 }
 

@@ -26,7 +26,7 @@ export function useSaveDonation(donation: DonationRead | undefined) {
     if (!donation) {
       return createDonation.mutateAsync({ ...body, id: newId });
     }
-    if (values.voidReason === null) {
+    if (!values.isReentry) {
       return updateDonation.mutateAsync({ ...body, id: donation.id });
     }
     return reenterDonation.mutateAsync({

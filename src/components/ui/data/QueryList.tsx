@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -40,6 +40,7 @@ type Props<Item> = ListProps<Item> & {
   header?: ReactElement;
   /** Starts a section at each item whose title differs from the previous item's. */
   getSectionTitle?(item: Item): string;
+  listRef?: Ref<FlashListRef<Item>>;
 };
 
 /** The virtualised list of every module, with paging, refresh and all of its states. */
@@ -53,6 +54,7 @@ export function QueryList<Item>({
   columnCount = 1,
   header,
   getSectionTitle,
+  listRef,
 }: Props<Item>) {
   const styles = useStyles();
   const items = getVisibleData(query);
@@ -75,6 +77,7 @@ export function QueryList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       key={columnCount}
       data={items}
       numColumns={columnCount}
