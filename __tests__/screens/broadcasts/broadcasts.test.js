@@ -106,7 +106,7 @@ describe('composing', () => {
       title: 'On patience',
       body: 'Text',
     });
-    await editor.post(`/posts/${post.id}/publish`, {});
+    await editor.post(`/posts/${post.id}/publish`, { version: post.version });
     await compose();
 
     await press('Opens: Nothing');
@@ -218,7 +218,9 @@ describe('a failed broadcast', () => {
   test('has four attempts in the log', async () => {
     await press('Log', 'tab');
 
-    expect(await screen.findAllByText(/^Failed .* Try \d of 4/)).toHaveLength(4);
+    expect(await screen.findAllByText(/^Failed .* Try \d of 4/)).toHaveLength(
+      4,
+    );
   });
 
   test('can be sent again', async () => {

@@ -3,14 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBroadcastAction, useDeleteBroadcast } from '../../api/broadcasts';
 import type { BroadcastRead } from '../../api/schema';
-import {
-  Button,
-  IconButton,
-  icons,
-  Row,
-  runAction,
-  useConfirm,
-} from '../ui';
+import { Button, IconButton, icons, Row, runAction, useConfirm } from '../ui';
 import { showSendResult } from './deliveryText';
 
 /** The buttons of a scheduled, paused or failed broadcast. */

@@ -38,7 +38,10 @@ export function ProblemNotice({ broadcast }: Props) {
   }
   if (broadcast.failedAttemptCount > 0) {
     return (
-      <Notice tone="warning" message={t('broadcasts.notSentYet', { problem })} />
+      <Notice
+        tone="warning"
+        message={t('broadcasts.notSentYet', { problem })}
+      />
     );
   }
   return (
