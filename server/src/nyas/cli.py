@@ -1,6 +1,7 @@
 """The production entry point."""
 
 import asyncio
+import gc
 from collections.abc import Awaitable, Callable
 from pathlib import Path
 from typing import Any, TypeVar
@@ -25,6 +26,7 @@ GRACEFUL_SHUTDOWN_SECONDS = 30
 KEEP_ALIVE_SECONDS = 75
 WORKER_HEALTH_CHECK_SECONDS = 60
 MAX_SOCKET_MESSAGE_BYTES = 4096
+GC_ALLOCATION_THRESHOLD = 50_000
 
 ResultT = TypeVar("ResultT")
 
@@ -32,7 +34,11 @@ ResultT = TypeVar("ResultT")
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = load_settings()
-    return create_app(settings, build_adapters(settings, load_push_sender(settings)))
+    app = create_app(settings, build_adapters(settings, load_push_sender(settings)))
+    # Without these, the garbage collector takes half of the time of a 5,000-row page.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    return app
 
 
 def run_with_context(command: Callable[[AppContext], Awaitable[ResultT]]) -> ResultT:

@@ -1,6 +1,7 @@
 """Sessions and their tokens. A token names a session row, which every request reads."""
 
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -57,12 +58,9 @@ def create_session(
 async def authenticate_token(
     session: AsyncSession, *, token: str, secret_key: SecretStr, now: datetime
 ) -> Actor:
-    try:
-        claims = jwt.decode(token, _load_key(secret_key), [JWT_ALGORITHM])
-    except jwt.InvalidTokenError as error:
-        raise UnauthenticatedError("The bearer token is not valid") from error
-    session_id = UUID(claims["sid"])
-    result = await session.execute(SELECT_SESSION_USER, {"session_id": session_id, "now": now})
+    session_id = _decode_token(token, secret_key)
+    connection = await session.connection()
+    result = await connection.execute(SELECT_SESSION_USER, {"session_id": session_id, "now": now})
     user = result.one_or_none()
     if user is None:
         raise UnauthenticatedError("The session has expired or was revoked")
@@ -113,6 +111,15 @@ async def revoke_user_sessions(
 async def delete_expired_sessions(context: AppContext) -> None:
     async with context.begin_transaction() as session:
         await session.execute(delete(UserSession).where(UserSession.expires_at < context.get_now()))
+
+
+# A token has no claim that changes with time, so its decoding stays valid.
+@lru_cache(maxsize=1024)
+def _decode_token(token: str, secret_key: SecretStr) -> UUID:
+    try:
+        return UUID(jwt.decode(token, _load_key(secret_key), [JWT_ALGORITHM])["sid"])
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError("The bearer token is not valid") from error
 
 
 def _load_key(secret_key: SecretStr) -> jwt.Key:

@@ -145,8 +145,10 @@ def select_fields(
     return select(*columns).select_from(model)
 
 
-async def fetch_one(session: AsyncSession, statement: AnySelect, schema: type[SchemaT]) -> SchemaT:
-    row = (await session.execute(statement)).mappings().one_or_none()
+async def fetch_one(
+    session: AsyncSession, statement: AnySelect, schema: type[SchemaT], **parameters: object
+) -> SchemaT:
+    row = (await session.execute(statement, parameters)).mappings().one_or_none()
     if row is None:
         raise NotFoundError(f"No {schema.__name__.removesuffix('Read')} matches the request")
     return schema.model_validate(dict(row))

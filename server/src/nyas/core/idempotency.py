@@ -22,6 +22,9 @@ class CreateRequest(Base):
     content_hash: Mapped[bytes]
 
 
+INSERT_CLAIM = insert(CreateRequest).on_conflict_do_nothing().returning(CreateRequest.id)
+
+
 def describe_create(schema: type) -> dict[str, Any]:
     """Return the route options of a create, which answers 201, or 200 to a replay."""
     return {"status_code": 201, "responses": {200: {"model": schema, "description": "Replayed"}}}
@@ -34,13 +37,8 @@ async def claim_create(session: AsyncSession, body: CreateBody, response: Respon
     content = type(body).__name__ + body.model_dump_json(exclude_defaults=True)
     content_hash = hashlib.sha256(content.encode()).digest()
     # A concurrent insert of the same id waits here until the first transaction ends.
-    claimed_id = await session.scalar(
-        insert(CreateRequest)
-        .values(id=body.id, content_hash=content_hash)
-        .on_conflict_do_nothing()
-        .returning(CreateRequest.id)
-    )
-    if claimed_id is not None:
+    connection = await session.connection()
+    if await connection.scalar(INSERT_CLAIM, {"id": body.id, "content_hash": content_hash}):
         return True
     stored_hash = await session.scalar(
         select(CreateRequest.content_hash).where(CreateRequest.id == body.id)

@@ -1,12 +1,13 @@
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import func, select
+from sqlalchemy import Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas.core.permissions import Permission
 
 LIVE_CHANNEL = "nyas_live"
+NOTIFY = select(func.pg_notify(LIVE_CHANNEL, bindparam("payload", type_=Text)))
 
 
 class LiveEvent(BaseModel):
@@ -21,7 +22,7 @@ async def publish_event(
 ) -> None:
     """Send `event_type`, such as "rsvp.created", to `/live` sockets when `session` commits."""
     event = LiveEvent(type=event_type, id=record_id, permission=permission)
-    await session.execute(select(func.pg_notify(LIVE_CHANNEL, event.model_dump_json())))
+    await session.execute(NOTIFY, {"payload": event.model_dump_json()})
 
 
 async def publish_account_change(session: AsyncSession, user_id: UUID) -> None:

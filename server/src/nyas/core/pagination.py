@@ -2,6 +2,8 @@
 
 import base64
 from collections.abc import Sequence
+from functools import cache
+from types import GenericAlias
 from typing import Any, Generic
 
 from pydantic import Field, TypeAdapter
@@ -37,7 +39,6 @@ async def fetch_page(
     descending: bool,
 ) -> Page[SchemaT]:
     """Run `statement` for one page. The columns of `sort_key` are not null and jointly unique."""
-    field_names = list(statement.selected_columns.keys())
     if query.cursor is not None:
         key, last_key = tuple_(*sort_key), tuple_(*_decode_cursor(query.cursor, sort_key))
         statement = statement.where(key < last_key if descending else key > last_key)
@@ -46,16 +47,26 @@ async def fetch_page(
         .order_by(*(column.desc() if descending else column for column in sort_key))
         .limit(query.limit + 1)
     )
-    rows = (await session.execute(statement)).all()
+    # The connection returns plain rows, a third faster than the session, but does not autoflush.
+    await session.flush()
+    result = await (await session.connection()).execute(statement)
+    field_names = list(result.keys())[: -len(sort_key)]
+    rows = result.all()
 
     page_rows = rows[: query.limit]
     has_next_page = len(rows) > query.limit
+    items = [dict(zip(field_names, row, strict=False)) for row in page_rows]
     return Page(
-        items=[
-            schema.model_validate(dict(zip(field_names, row, strict=False))) for row in page_rows
-        ],
+        items=_get_adapter(GenericAlias(list, schema)).validate_python(
+            items, by_alias=False, by_name=True
+        ),
         next_cursor=_encode_cursor(page_rows[-1][len(field_names) :]) if has_next_page else None,
     )
+
+
+@cache
+def _get_adapter(value_type: Any) -> TypeAdapter[Any]:
+    return TypeAdapter(value_type)
 
 
 def _encode_cursor(values: Sequence[object]) -> str:
@@ -66,7 +77,7 @@ def _decode_cursor(cursor: str, sort_key: SortKey) -> list[Any]:
     try:
         values = from_json(base64.urlsafe_b64decode(cursor))
         return [
-            literal(TypeAdapter(column.type.python_type).validate_python(value), column.type)
+            literal(_get_adapter(column.type.python_type).validate_python(value), column.type)
             for column, value in zip(sort_key, values, strict=True)
         ]
     except (ValueError, TypeError) as error:

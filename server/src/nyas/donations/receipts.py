@@ -3,7 +3,6 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas.campaigns.models import Campaign
@@ -15,7 +14,8 @@ from nyas.donations import ledger
 from nyas.donations.document_rows import build_donation_rows, build_donor_rows
 from nyas.donations.errors import DonationBoxHasNoReceiptError, DonationHasPaperReceiptError
 from nyas.donations.models import Donation, PaymentMethod
-from nyas.donations.schemas import DonationPage, DonationQuery, DonationRead, DonationTotals
+from nyas.donations.schemas import DonationPage, DonationQuery, DonationRead
+from nyas.donations.search import find_matches
 from nyas.donations.service import lock_unvoided_donation, record_change
 from nyas.donors.models import Donor
 from nyas.receipts.issuing import ReceiptSubject, issue_receipt
@@ -30,7 +30,8 @@ LACKS_RECEIPT = (
 
 async def list_missing_receipts(session: AsyncSession, query: DonationQuery) -> DonationPage:
     """List the filter's donations that can get a receipt, oldest first, as they are numbered."""
-    conditions = [*ledger.build_conditions(query), *LACKS_RECEIPT]
+    matches = await find_matches(session, query.search)
+    conditions = [*ledger.build_conditions(query, matches), *LACKS_RECEIPT]
     page = await fetch_page(
         session,
         ledger.SELECT_DONATIONS.where(*conditions),
@@ -41,11 +42,7 @@ async def list_missing_receipts(session: AsyncSession, query: DonationQuery) -> 
     )
     totals = None
     if query.cursor is None:
-        result = await session.execute(
-            select(func.count(), func.sum(Donation.amount)).where(*conditions)
-        )
-        donation_count, total_amount = result.one()
-        totals = DonationTotals(donation_count=donation_count, total_amount=total_amount or 0)
+        totals = await ledger.fetch_totals(session, ledger.SUM_DONATIONS.where(*conditions))
     return DonationPage(items=page.items, next_cursor=page.next_cursor, totals=totals)
 
 

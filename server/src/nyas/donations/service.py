@@ -3,7 +3,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas.campaigns.models import Campaign
@@ -35,13 +35,15 @@ DONOR_FIELDS = set(DonorFields.model_fields)
 NON_COLUMN_FIELDS = DONOR_FIELDS | {"id", "currency", "cash_limit_acknowledged", "void_reason"}
 CASH_LIMIT_FIELDS = {"amount", "method", "date", "donor_id"}
 
+SELECT_CAMPAIGN = select(Campaign.title, Campaign.active).where(Campaign.id == bindparam("id"))
+
 
 async def create_donation(
     session: AsyncSession, *, body: DonationCreate, actor: Actor, now: datetime
 ) -> Donation:
     await _check_campaign(session, body.campaign_id)
-    values = await _resolve_values(session, body, actor, now)
-    return await _insert_donation(session, body, values, actor, now)
+    donor = await _resolve_donor(session, body, body.is_donation_box, actor, now)
+    return await _insert_donation(session, body, donor, actor, now)
 
 
 async def reenter_donation(
@@ -57,7 +59,7 @@ async def reenter_donation(
     original = await lock_unvoided_donation(session, donation_id)
     if body.campaign_id != original.campaign_id:
         await _check_campaign(session, body.campaign_id)
-    values = await _resolve_values(session, body, actor, now)
+    donor = await _resolve_donor(session, body, body.is_donation_box, actor, now)
     await void_donation(
         session,
         storage=storage,
@@ -66,7 +68,7 @@ async def reenter_donation(
         actor=actor,
         now=now,
     )
-    await _insert_donation(session, body, values | {"replaces_id": donation_id}, actor, now)
+    await _insert_donation(session, body, donor, actor, now, replaces_id=donation_id)
 
 
 async def find_replacement_id(session: AsyncSession, donation_id: UUID) -> UUID | None:
@@ -164,24 +166,21 @@ async def record_change(
     await publish_event(session, f"donation.{action}", donation.id, Permission.DONATIONS)
 
 
-async def _resolve_values(
-    session: AsyncSession, body: DonationCreate, actor: Actor, now: datetime
-) -> dict[str, object]:
-    """Return the column values of a new donation, with its donor locked."""
-    donation_date = body.date or now.date()
-    _check_date(donation_date, now)
-    donor = await _resolve_donor(session, body, body.is_donation_box, actor, now)
-    values = body.model_dump(exclude=NON_COLUMN_FIELDS)
-    return values | {"date": donation_date, "donor_id": donor and donor.id}
-
-
 async def _insert_donation(
     session: AsyncSession,
     body: DonationCreate,
-    values: dict[str, object],
+    donor: Donor | None,
     actor: Actor,
     now: datetime,
+    replaces_id: UUID | None = None,
 ) -> Donation:
+    donation_date = body.date or now.date()
+    _check_date(donation_date, now)
+    values = body.model_dump(exclude=NON_COLUMN_FIELDS) | {
+        "date": donation_date,
+        "donor_id": donor and donor.id,
+        "replaces_id": replaces_id,
+    }
     donation = Donation(id=body.id, created_at=now, created_by=actor.user_id, **values)
     new_values = {name: value for name, value in values.items() if value}
     if await check_cash_limit(session, donation, body.cash_limit_acknowledged):
@@ -237,7 +236,7 @@ def _check_date(donation_date: date, now: datetime) -> None:
 async def _check_campaign(session: AsyncSession, campaign_id: UUID | None) -> None:
     if campaign_id is None:
         return
-    campaign = await session.get(Campaign, campaign_id)
+    campaign = (await session.execute(SELECT_CAMPAIGN, {"id": campaign_id})).one_or_none()
     if campaign is None:
         message = f"No campaign has id {campaign_id}"
         raise InvalidInputError(message, fields={"campaignId": "not_found"})

@@ -4,7 +4,7 @@ from dataclasses import asdict, dataclass, fields
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas.core.audit import add_audit_entry
@@ -12,6 +12,8 @@ from nyas.core.database import acquire_lock, apply_changes
 from nyas.core.errors import InvalidInputError
 from nyas.donors.errors import DonorTaxIdConflictError
 from nyas.donors.models import Donor, TaxIdType
+
+LOCK_DONOR = select(Donor).where(Donor.id == bindparam("id")).with_for_update(key_share=True)
 
 
 @dataclass(frozen=True)
@@ -85,7 +87,7 @@ async def resolve_donor(
 
 
 async def _lock_chosen_donor(session: AsyncSession, donor_id: UUID, details: DonorDetails) -> Donor:
-    donor = await session.get(Donor, donor_id, with_for_update={"key_share": True})
+    donor = await session.scalar(LOCK_DONOR, {"id": donor_id})
     if donor is None:
         raise InvalidInputError(f"No donor has id {donor_id}", fields={"donorId": "not_found"})
     if details.tax_id in (None, donor.tax_id):
