@@ -26,10 +26,10 @@ function findChromium() {
   return executablePath;
 }
 
-function buildBundle() {
+function buildBundle(isRelease) {
   fs.mkdirSync(path.dirname(BUNDLE_PATH), { recursive: true });
   const options =
-    '--config dev/metro.config.js --entry-file dev/index.js --platform web --dev true'.split(
+    `--config dev/metro.config.js --entry-file dev/index.js --platform web --dev ${!isRelease}`.split(
       ' ',
     );
   execFileSync(
@@ -42,8 +42,8 @@ function buildBundle() {
   );
 }
 
-async function startPreview() {
-  buildBundle();
+async function startPreview({ isRelease = false } = {}) {
+  buildBundle(isRelease);
   const testServer = await startTestServer();
   const server = createClient(testServer.address);
   const pageServer = await startPageServer({

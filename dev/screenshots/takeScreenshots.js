@@ -53,7 +53,7 @@ async function runTour(preview, tour, variantName) {
     ...contextOptions,
   });
   const { page } = app;
-  page.setDefaultTimeout(20_000);
+  page.setDefaultTimeout(30_000);
 
   async function capture(name, { isLoading = false } = {}) {
     if (!isLoading) {

@@ -1,6 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { format, parseISO } from 'date-fns';
-import { useMemo } from 'react';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { useCallback, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
 import type { DatePicker, DatePickerProps } from '../types';
@@ -17,9 +18,21 @@ function DatePickerView({
   onChange,
   onDismiss,
 }: DatePickerProps) {
-  const date = useMemo(
-    () => parseISO(mode === 'date' ? value : `${TIME_REFERENCE_DATE}T${value}`),
-    [mode, value],
+  // The Android dialog reopens at `value` whenever a callback changes, so these stay the same.
+  const latest = useRef({ onChange, onDismiss });
+  useEffect(() => {
+    latest.current = { onChange, onDismiss };
+  });
+  const handleDismiss = useCallback(() => latest.current.onDismiss(), []);
+  const handleValueChange = useCallback(
+    (_: unknown, picked: Date) =>
+      latest.current.onChange(
+        format(picked, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm'),
+      ),
+    [mode],
+  );
+  const date = parseISO(
+    mode === 'date' ? value : `${TIME_REFERENCE_DATE}T${value}`,
   );
   const iosDisplay = mode === 'date' ? 'inline' : 'spinner';
   return (
@@ -29,10 +42,8 @@ function DatePickerView({
       value={date}
       minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
       maximumDate={maximumDate ? parseISO(`${maximumDate}T23:59`) : undefined}
-      onValueChange={(_, picked) =>
-        onChange(format(picked, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm'))
-      }
-      onDismiss={onDismiss}
+      onValueChange={handleValueChange}
+      onDismiss={handleDismiss}
     />
   );
 }
