@@ -5,7 +5,6 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@gorhom',
   '@shopify',
-  '@formatjs',
   'uuid',
 ];
 

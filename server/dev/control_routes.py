@@ -11,9 +11,10 @@ from dev.mailer import get_text
 from dev.push_sender import PushMode, SentPush
 from dev.seed import seed_demo_trust
 from nyas.auth.schemas import SignInRead
-from nyas.core.context import Context
+from nyas.core.context import Context, Transaction
 from nyas.core.permissions import Role
 from nyas.core.schemas import ApiModel
+from nyas.receipts.service import require_sequence_confirmation
 from nyas.scheduler import MINUTELY_JOBS
 
 
@@ -65,6 +66,10 @@ def build_control_router(adapters: FakeAdapters) -> APIRouter:
     async def run_scheduler(context: Context) -> None:
         for job in MINUTELY_JOBS:
             await job(context)
+
+    @router.post("/receipt-sequence/require-confirmation")
+    async def pause_receipts(session: Transaction) -> None:
+        await require_sequence_confirmation(session)
 
     @router.get("/mail")
     async def list_mail() -> list[SentMail]:
