@@ -61,6 +61,24 @@ async def test_entry_names_the_records_that_it_refers_to(admin):
     assert entry["namesById"] == {campaign["id"]: "Gaushala", donation["donorId"]: "Anita"}
 
 
+async def test_broadcast_entry_names_its_topic(admin):
+    get_json(await admin.post("/topics", json={"key": "arti", "label": "Daily arti"}))
+    broadcast = {"title": "Arti", "body": "At 6", "topic": "arti", "sendAt": "2027-02-01T06:00:00Z"}
+    get_json(await admin.post("/broadcasts", json=broadcast))
+
+    [entry] = await list_items(admin, "/audit", entity="broadcast")
+
+    assert entry["namesById"] == {"arti": "Daily arti"}
+
+
+async def test_donation_entry_has_the_donations_amount(admin):
+    await create_donation(admin, amount=501_00)
+
+    [entry] = await list_items(admin, "/audit", entity="donation")
+
+    assert entry["donationAmount"] == 501_00
+
+
 async def test_statement_count_does_not_depend_on_the_page_size(admin, context):
     for index in range(5):
         await create_donation(admin, donorName=f"Donor {index}")

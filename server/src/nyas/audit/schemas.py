@@ -25,9 +25,11 @@ class AuditEntryRead(ApiModel):
     entity: str
     entity_id: UUID
     entity_label: str
+    donation_amount: int | None = Field(description="Of a donation's entry: its present amount.")
+    donation_receipt_no: str | None
     action: str
     old_values: dict[str, object]
     new_values: dict[str, object]
     names_by_id: dict[str, str] = Field(
-        description="The names of the records whose ids occur in oldValues and newValues."
+        description="The name of each record id and topic key in oldValues and newValues."
     )

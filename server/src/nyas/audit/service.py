@@ -7,20 +7,24 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas.audit.schemas import AuditEntryRead, AuditQuery
 from nyas.auth.models import USER_DISPLAY_NAME, User
+from nyas.broadcasts.models import Topic
 from nyas.campaigns.models import Campaign
 from nyas.core.audit import AuditEntry
 from nyas.core.database import select_fields
 from nyas.core.pagination import Page, fetch_page
+from nyas.donations.models import Donation
 from nyas.donors.models import Donor
 
-REFERENCE_FIELDS = ("campaignId", "donorId")
+ID_FIELDS = ("campaignId", "donorId", "mergedIntoId")
 
 SELECT_ENTRIES = select_fields(
     AuditEntry,
     AuditEntryRead,
     actor_name=select(USER_DISPLAY_NAME).where(User.id == AuditEntry.actor_id).scalar_subquery(),
+    donation_amount=Donation.amount,
+    donation_receipt_no=Donation.receipt_no,
     names_by_id=literal({}, JSONB),
-)
+).outerjoin(Donation, Donation.id == AuditEntry.entity_id)
 
 
 async def list_entries(
@@ -34,9 +38,12 @@ async def list_entries(
         sort_key=[AuditEntry.at, AuditEntry.entry_number],
         descending=True,
     )
-    names = await _get_names(session, {id for entry in page.items for id in _get_ids(entry)})
+    record_ids = {id for entry in page.items for id in _get_values(entry, *ID_FIELDS)}
+    topic_labels = await session.execute(select(Topic.key, Topic.label))
+    names = await _get_names(session, record_ids) | dict(topic_labels.all())
     for entry in page.items:
-        entry.names_by_id = {str(id): names[id] for id in _get_ids(entry) if id in names}
+        references = _get_values(entry, *ID_FIELDS, "topic")
+        entry.names_by_id = {id: names[id] for id in references if id in names}
     return page
 
 
@@ -58,18 +65,20 @@ def _build_conditions(query: AuditQuery, now: datetime) -> list[ColumnElement[bo
     return conditions
 
 
-def _get_ids(entry: AuditEntryRead) -> list[UUID]:
+def _get_values(entry: AuditEntryRead, *fields: str) -> list[str]:
     return [
-        UUID(str(values[field]))
+        str(values[field])
         for values in (entry.old_values, entry.new_values)
-        for field in REFERENCE_FIELDS
+        for field in fields
         if values.get(field)
     ]
 
 
-async def _get_names(session: AsyncSession, ids: set[UUID]) -> dict[UUID, str]:
+async def _get_names(session: AsyncSession, ids: set[str]) -> dict[str, str]:
     """Name each campaign and donor. A donor that a merge removed keeps its last audited name."""
-    record_id = func.unnest(literal(list(ids), ARRAY(Uuid))).column_valued("record_id")
+    record_id = func.unnest(literal([UUID(id) for id in ids], ARRAY(Uuid))).column_valued(
+        "record_id"
+    )
     last_label = (
         select(AuditEntry.entity_label)
         .where(AuditEntry.entity_id == record_id)
@@ -82,4 +91,4 @@ async def _get_names(session: AsyncSession, ids: set[UUID]) -> dict[UUID, str]:
         last_label.scalar_subquery(),
     )
     rows = await session.execute(select(record_id, name))
-    return {id: name for id, name in rows if name}
+    return {str(id): name for id, name in rows if name}
