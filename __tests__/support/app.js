@@ -87,7 +87,11 @@ export async function pickDate(label, value) {
 /** Sets an `EnumField` to `value`. */
 export async function pickEnum(label, value) {
   await press(new RegExp(`^${label}:`));
-  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
+  fireEvent(
+    (await screen.findAllByLabelText(label)).at(-1),
+    'valueChange',
+    value,
+  );
   await press('Done');
 }
 
