@@ -22,7 +22,7 @@ export type PeriodName = (typeof PERIOD_NAMES)[number];
 /** A named period moves with today's date; a range stays. */
 export type Period = PeriodName | Required<DateRange>;
 
-function getMonthRange(date: string): Required<DateRange> {
+export function getMonthRange(date: string): Required<DateRange> {
   return {
     dateFrom: `${date.slice(0, 7)}-01`,
     dateTo: transformDate(date, endOfMonth),

@@ -9,6 +9,7 @@ export { useConfirm } from './ConfirmProvider';
 export { ContactButtons, useContactActions } from './ContactButtons';
 export { DataTable, type TableColumns } from './data/DataTable';
 export { QueryList } from './data/QueryList';
+export { getVisibleData } from './data/QueryState';
 export { QueryScrollView, QueryView } from './data/QueryView';
 export { DetailRow } from './DetailRow';
 export { FilterBar, FilterChip } from './FilterChip';
