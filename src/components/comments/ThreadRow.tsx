@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ThreadRead } from '../../api/schema';
+import { Badge, icons, IconTile, ListRow } from '../ui';
+
+type Props = { thread: ThreadRead; onPress?(): void };
+
+export function ThreadRow({ thread, onPress }: Props) {
+  const { t } = useTranslation();
+  const details = [
+    t(`posts.kinds.${thread.kind}`),
+    t('comments.count', { count: thread.commentCount }),
+    ...(thread.isPublic ? [] : [t('comments.notPublic')]),
+  ];
+  return (
+    <ListRow
+      title={thread.title || t('posts.untitled')}
+      subtitle={details.join(' · ')}
+      leading={
+        <IconTile
+          icon={thread.kind === 'news' ? icons.Newspaper : icons.BookOpen}
+        />
+      }
+      trailing={
+        thread.pendingCount > 0 && (
+          <Badge
+            label={t('comments.pendingCount', { count: thread.pendingCount })}
+            tone="warning"
+          />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}
