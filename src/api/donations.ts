@@ -1,6 +1,13 @@
 import { api, type QueryOf } from './client';
 import { useApiMutation, useApiQuery, type PagedSource } from './hooks';
-import type { DonationCreate, DonationPage, DonationUpdate } from './schema';
+import type {
+  DonationCreate,
+  DonationMove,
+  DonationPage,
+  DonationRead,
+  DonationReenter,
+  DonationUpdate,
+} from './schema';
 
 export type LedgerFilter = Omit<QueryOf<'/donations'>, 'cursor' | 'limit'>;
 
@@ -25,6 +32,13 @@ export const useDonation = (id: string) =>
     },
   );
 
+export const useDonationReplacement = ({ id, voided }: DonationRead) =>
+  useApiQuery(
+    ['donation', 'replacement', id],
+    signal => api.get('/donations/{id}/replacement', { path: { id }, signal }),
+    { enabled: voided },
+  );
+
 export const useCreateDonation = () =>
   useApiMutation(
     'donation',
@@ -45,5 +59,22 @@ export const useVoidDonation = () =>
     'donation',
     ({ id, reason }: { id: string; reason: string }) =>
       api.post('/donations/{id}/void', { path: { id }, body: { reason } }),
+    getDonationKey,
+  );
+
+export const useMoveDonation = () =>
+  useApiMutation(
+    'donation',
+    ({ id, ...body }: DonationMove & { id: string }) =>
+      api.post('/donations/{id}/move', { path: { id }, body }),
+    getDonationKey,
+  );
+
+/** Voids the donation `replacesId` and creates its replacement in one transaction. */
+export const useReenterDonation = () =>
+  useApiMutation(
+    'donation',
+    ({ replacesId, ...body }: DonationReenter & { replacesId: string }) =>
+      api.post('/donations/{id}/reenter', { path: { id: replacesId }, body }),
     getDonationKey,
   );

@@ -11,7 +11,7 @@ export type DonorFilter = Omit<QueryOf<'/donors'>, 'cursor' | 'limit'>;
 type DonorPair = { id: string; duplicateId: string };
 
 // Donations create donors and change their totals.
-const changesWith = ['donation', 'import'];
+const changesWith = ['donation'];
 
 const getDonorKey = ({ id }: { id: string }) =>
   ['donor', 'detail', id] as const;

@@ -76,7 +76,7 @@ async def test_approvals_are_replaced_and_sorted_by_validity(admin):
         ({"approvals": [APPROVAL, APPROVAL]}, {"approvals": "approvals_overlap"}),
         (
             {"approvals": [APPROVAL | {"validTo": "2026-03-31"}]},
-            {"approvals.0.validTo": "end_before_start"},
+            {"approvals.0.validTo": "validity_ends_before_start"},
         ),
     ],
 )

@@ -24,7 +24,7 @@ export function DonorDetailFields({
   const isForeignSource = useWatch({ control, name: 'donorIsForeignSource' });
   const taxIdTypes = taxIdTypeValues.map(value => ({
     value,
-    label: t(`donationForm.taxIdTypes.${value}`),
+    label: t(`donors.taxIdTypes.${value}`),
   }));
   return (
     <>
@@ -58,7 +58,7 @@ export function DonorDetailFields({
           <EnumField
             control={control}
             name="donorTaxIdType"
-            label={t('donationForm.taxIdType')}
+            label={t('donors.taxIdType')}
             options={taxIdTypes}
           />
           <TextField
@@ -73,8 +73,8 @@ export function DonorDetailFields({
         <SwitchField
           control={control}
           name="donorIsForeignSource"
-          label={t('donationForm.foreignSource')}
-          hint={t('donationForm.foreignSourceHint')}
+          label={t('donors.foreignSource')}
+          hint={t('donors.foreignSourceHint')}
         />
       )}
       {isForeignSource && (

@@ -63,7 +63,7 @@ function describeDonor(donor: DonorRead): string {
     donor.phone ? formatPhone(donor.phone) : (donor.email ?? donor.address),
     donor.taxIdType &&
       t('donationForm.idOnFile', {
-        idType: t(`donationForm.taxIdTypes.${donor.taxIdType}`),
+        idType: t(`donors.taxIdTypes.${donor.taxIdType}`),
       }),
     t('donations.count', { count: donor.donationCount }),
   ];

@@ -1,18 +1,17 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useCreateDonation, useUpdateDonation } from '../../api/donations';
-import { useReenterDonation } from '../../api/reentry';
-import { hasErrorCode } from '../../api/errors';
+import {
+  useCreateDonation,
+  useReenterDonation,
+  useUpdateDonation,
+} from '../../api/donations';
 import type { DonationRead } from '../../api/schema';
-import { getErrorText } from '../../i18n/errorText';
-import { useConfirm } from '../ui';
+import { useCashLimitPrompt } from '../donations/useCashLimitPrompt';
 import { buildDonationBody, type DonationValues } from './schema';
 
 /** Returns the function that creates a donation, or edits or replaces `donation`. */
 export function useSaveDonation(donation: DonationRead | undefined) {
-  const { t } = useTranslation();
-  const confirm = useConfirm();
+  const sendWithCashPrompt = useCashLimitPrompt();
   const createDonation = useCreateDonation();
   const updateDonation = useUpdateDonation();
   const reenterDonation = useReenterDonation();
@@ -37,27 +36,11 @@ export function useSaveDonation(donation: DonationRead | undefined) {
     });
   }
 
-  return async (
-    values: DonationValues,
-    newId: string,
-  ): Promise<DonationRead | null> => {
-    try {
-      return await sendRequest(values, newId);
-    } catch (error) {
-      if (!hasErrorCode(error, 'cash_limit_exceeded')) {
-        throw error;
+  return (values: DonationValues, newId: string) =>
+    sendWithCashPrompt(isAcknowledged => {
+      if (isAcknowledged) {
+        acknowledgedValues.current = JSON.stringify(values);
       }
-      const isAcknowledged = await confirm({
-        title: t('donationForm.cashLimitTitle'),
-        message: getErrorText(error),
-        confirmLabel: t('donationForm.cashLimitConfirm'),
-        isDestructive: true,
-      });
-      if (!isAcknowledged) {
-        return null;
-      }
-      acknowledgedValues.current = JSON.stringify(values);
       return sendRequest(values, newId);
-    }
-  };
+    });
 }

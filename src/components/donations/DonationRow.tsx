@@ -9,6 +9,13 @@ export function getDonorLabel(donation: DonationRead): string {
   return donation.donorName ?? t('donations.donationBox');
 }
 
+export function describeDonation({
+  method,
+  campaignTitle,
+}: DonationRead): string {
+  return `${t(`donations.methods.${method}`)} · ${campaignTitle ?? t('donations.noCampaign')}`;
+}
+
 export function DonationRow({
   donation,
   onPress,
@@ -26,7 +33,7 @@ export function DonationRow({
         )
       }
       title={getDonorLabel(donation)}
-      subtitle={`${t(`donations.methods.${donation.method}`)} · ${donation.campaignTitle ?? t('donations.noCampaign')}`}
+      subtitle={describeDonation(donation)}
       trailing={
         <>
           <DonationAmount donation={donation} />

@@ -14,16 +14,6 @@ export const donationForm = {
       detailsHint:
         'All optional. A tax deduction needs the address and a tax ID.',
       idOnFile: '{{idType}} on file',
-      taxIdType: 'ID type',
-      taxIdTypes: {
-        pan: 'PAN',
-        passport: 'Passport',
-        voter_id: 'Voter ID',
-        driving_licence: 'Driving licence',
-        foreign_tax_number: 'Foreign tax number',
-      },
-      foreignSource: 'Foreign source',
-      foreignSourceHint: 'Citizenship decides this, not where the donor lives.',
       foreignSourceWarning:
         'A foreign-source donation needs the trust’s FCRA registration, and must go into its FCRA account.',
       referencePlaceholder: 'UPI or cheque number, if any',

@@ -43,6 +43,16 @@ export const donations = {
         corpus: 'Corpus',
         specific_grant: 'Specific grant',
       },
+      addAnother: 'Add another donation',
+      viewDonor: 'Donor’s details and history',
+      history: 'Changes to this donation',
+      importLedger: 'Import an old ledger',
+      reenter: {
+        action: 'Void and re-enter',
+        hint: 'Correct a mistake with a new entry.',
+        replacement: 'Corrected entry',
+        original: 'Voided entry that this replaces',
+      },
       void: {
         action: 'Void this donation',
         title: 'Void {{amount, rupees}}?',

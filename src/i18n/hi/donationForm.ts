@@ -15,16 +15,6 @@ export const donationForm: typeof english = {
       addMissingDetails: 'बाक़ी जानकारी जोड़ें',
       detailsHint: 'सब वैकल्पिक है। कर छूट के लिए पता और कर पहचान संख्या चाहिए।',
       idOnFile: '{{idType}} दर्ज है',
-      taxIdType: 'पहचान का प्रकार',
-      taxIdTypes: {
-        pan: 'PAN',
-        passport: 'पासपोर्ट',
-        voter_id: 'मतदाता पहचान पत्र',
-        driving_licence: 'ड्राइविंग लाइसेंस',
-        foreign_tax_number: 'विदेशी कर संख्या',
-      },
-      foreignSource: 'विदेशी स्रोत',
-      foreignSourceHint: 'यह नागरिकता से तय होता है, निवास से नहीं।',
       foreignSourceWarning:
         'विदेशी स्रोत के दान के लिए ट्रस्ट का FCRA पंजीकरण ज़रूरी है, और राशि FCRA खाते में ही जानी चाहिए।',
       referencePlaceholder: 'UPI या चेक संख्या, यदि हो',

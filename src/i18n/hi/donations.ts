@@ -45,6 +45,16 @@ export const donations: typeof english = {
         corpus: 'कॉर्पस (स्थायी निधि)',
         specific_grant: 'विशिष्ट अनुदान',
       },
+      addAnother: 'एक और दान जोड़ें',
+      viewDonor: 'दानदाता का विवरण और इतिहास',
+      history: 'इस दान में हुए बदलाव',
+      importLedger: 'पुरानी बही आयात करें',
+      reenter: {
+        action: 'निरस्त कर फिर दर्ज करें',
+        hint: 'नई प्रविष्टि से ग़लती सुधारें।',
+        replacement: 'सुधारी गई प्रविष्टि',
+        original: 'इसकी पुरानी, निरस्त प्रविष्टि',
+      },
       void: {
         action: 'यह दान निरस्त करें',
         title: '{{amount, rupees}} निरस्त करें?',

@@ -1,41 +1,49 @@
 import {
+  StackActions,
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDonation, useVoidDonation } from '../../api/donations';
-import fieldLimits from '../../api/fieldLimits.json';
+import { useDonation } from '../../api/donations';
+import { canGetReceipt } from '../../api/receipts';
 import type { DonationRead } from '../../api/schema';
+import { DonationActions } from '../../components/donations/DonationActions';
+import { DonationLinks } from '../../components/donations/DonationLinks';
 import {
   DonationAmount,
   getDonorLabel,
 } from '../../components/donations/DonationRow';
+import { GenerateReceiptCard } from '../../components/receipts/GenerateReceiptCard';
+import { ReceiptCard } from '../../components/receipts/ReceiptCard';
 import {
-  ActionRow,
+  Badge,
+  BottomBar,
+  Button,
   Card,
   Column,
   DetailRow,
   IconButton,
   icons,
-  Note,
   Notice,
   QueryScrollView,
-  ReasonSheet,
   RowGroup,
   Screen,
-  showToast,
   Text,
 } from '../../components/ui';
 import { formatDate, formatDateTime } from '../../utils/dateFormats';
 
-export function DonationDetailScreen({
-  route,
-}: StaticScreenProps<{ id: string }>) {
+type Params = {
+  id: string;
+  /** Set by "Save and generate receipt". */
+  generatesReceipt?: boolean;
+};
+
+export function DonationDetailScreen({ route }: StaticScreenProps<Params>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useDonation(route.params.id);
+  const { id, generatesReceipt = false } = route.params;
+  const query = useDonation(id);
   const editable =
     query.data && !query.data.voided && !query.data.receiptNo
       ? query.data
@@ -65,6 +73,9 @@ export function DonationDetailScreen({
                 <Text weight="semibold" align="center">
                   {getDonorLabel(donation)}
                 </Text>
+                {donation.receiptNo && !donation.voided && (
+                  <Badge label={t('receipts.issued')} tone="success" />
+                )}
               </Column>
             </Card>
             {donation.voidedAt && (
@@ -77,11 +88,38 @@ export function DonationDetailScreen({
                 message={donation.voidReason ?? ''}
               />
             )}
+            {donation.receiptIssuedAt && (
+              <ReceiptCard
+                donation={donation}
+                issuedAt={donation.receiptIssuedAt}
+              />
+            )}
+            {canGetReceipt(donation) && (
+              <GenerateReceiptCard
+                donation={donation}
+                isRequested={generatesReceipt}
+              />
+            )}
             <DonationFacts donation={donation} />
-            {!donation.voided && <VoidSection donation={donation} />}
+            <DonationLinks donation={donation} />
+            {!donation.voided && <DonationActions donation={donation} />}
           </>
         )}
       </QueryScrollView>
+      {generatesReceipt && (
+        <BottomBar>
+          <Button
+            label={t('donations.addAnother')}
+            icon={icons.Plus}
+            variant="tinted"
+            grow
+            requiresOnline
+            onPress={() =>
+              navigation.dispatch(StackActions.replace('DonationForm', {}))
+            }
+          />
+        </BottomBar>
+      )}
     </Screen>
   );
 }
@@ -120,43 +158,5 @@ function DonationFacts({ donation }: { donation: DonationRead }) {
         value={donation.createdByName}
       />
     </RowGroup>
-  );
-}
-
-function VoidSection({ donation }: { donation: DonationRead }) {
-  const { t } = useTranslation();
-  const voidDonation = useVoidDonation();
-  const [isOpen, setIsOpen] = useState(false);
-
-  async function submit(reason: string) {
-    await voidDonation.mutateAsync({ id: donation.id, reason });
-    showToast(t('donations.void.done'));
-  }
-
-  return (
-    <>
-      {donation.receiptNo && (
-        <Note icon={icons.Lock} message={t('errors.donation_has_receipt')} />
-      )}
-      <RowGroup>
-        <ActionRow
-          icon={icons.Ban}
-          tone="error"
-          label={t('donations.void.action')}
-          requiresOnline
-          onPress={() => setIsOpen(true)}
-        />
-      </RowGroup>
-      <ReasonSheet
-        title={t('donations.void.title', { amount: donation.amount })}
-        message={t('donations.void.message')}
-        label={t('donations.void.reason')}
-        limits={fieldLimits.DonationVoid.reason}
-        confirmLabel={t('donations.void.confirm')}
-        isVisible={isOpen}
-        onClose={() => setIsOpen(false)}
-        onSubmit={submit}
-      />
-    </>
   );
 }

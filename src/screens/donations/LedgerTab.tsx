@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useCampaigns } from '../../api/campaigns';
 import { getLedgerSource } from '../../api/donations';
 import { usePagedQuery } from '../../api/hooks';
+import { canGetReceipt } from '../../api/receipts';
 import {
   paymentMethodValues,
   type DonationRead,
@@ -17,6 +18,8 @@ import {
   getLedgerExport,
 } from '../../components/donations/ledgerColumns';
 import {
+  Button,
+  Column,
   DataTable,
   FilterBar,
   FilterChip,
@@ -51,6 +54,8 @@ export function LedgerTab(screenProps: TabScreenProps) {
   const filter = { search, campaignId, method, ...getPeriodRange(period) };
   const ledger = usePagedQuery(getLedgerSource(filter));
   const totals = ledger.firstPage?.totals;
+  const mayLackReceipts =
+    ledger.hasNextPage || ledger.data?.some(canGetReceipt);
   const campaignOptions =
     useCampaigns().data?.map(({ id, title }) => ({
       value: id,
@@ -128,19 +133,23 @@ export function LedgerTab(screenProps: TabScreenProps) {
         />
       </FilterBar>
       {totals && (
-        <Row
-          accessible
-          justify="space-between"
-          align="baseline"
-          wrap
-          style={styles.totals}
-        >
-          <Text variant="title" isNumeric>
-            {formatRupees(totals.totalAmount)}
-          </Text>
-          <Text variant="small" color="textSecondary">
-            {t('donations.count', { count: totals.donationCount })}
-          </Text>
+        <Row justify="space-between" wrap style={styles.totals}>
+          <Column accessible>
+            <Text variant="title" isNumeric>
+              {formatRupees(totals.totalAmount)}
+            </Text>
+            <Text variant="small" color="textSecondary">
+              {t('donations.count', { count: totals.donationCount })}
+            </Text>
+          </Column>
+          {mayLackReceipts && (
+            <Button
+              label={t('receipts.batch.screenTitle')}
+              icon={icons.ReceiptIndianRupee}
+              variant="link"
+              onPress={() => navigation.navigate('MissingReceipts', { filter })}
+            />
+          )}
         </Row>
       )}
       {isTable ? (

@@ -31,7 +31,7 @@ class TaxApprovalInput(RequestBody):
     @classmethod
     def check_validity_order(cls, valid_to: date, info: ValidationInfo) -> date:
         if valid_to < info.data.get("valid_from", valid_to):
-            raise PydanticCustomError("end_before_start", "validTo is before validFrom")
+            raise PydanticCustomError("validity_ends_before_start", "validTo is before validFrom")
         return valid_to
 
 

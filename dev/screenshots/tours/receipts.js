@@ -1,0 +1,140 @@
+const DONATION = {
+  donorName: 'Anita Deshpande',
+  amount: 5001_00,
+  method: 'upi',
+};
+
+module.exports = [
+  {
+    name: 'first-receipt',
+    isEmpty: true,
+    async run({
+      client,
+      server,
+      page,
+      press,
+      fill,
+      waitForText,
+      openModule,
+      capture,
+    }) {
+      await openModule('Settings');
+      await press('Receipt settings');
+      await capture('receipt-settings-empty');
+      await press('Back');
+      await openModule('Donations');
+      await press('Donors', 'tab');
+      await capture('donors-empty');
+      await client.post('/donations', DONATION);
+      await press('Ledger', 'tab');
+      await press(/Anita Deshpande/);
+      await capture('receipt-none');
+      await press('Generate receipt');
+      await press('Save and continue');
+      await capture('receipt-trust-errors');
+      await fill('Trust name', 'Shri Ram Seva Trust');
+      await fill('Registration number', 'E-1234 (Nashik)');
+      await press('We have no approval', 'radio');
+      await server.post('/dev/receipt-sequence/require-confirmation');
+      await press('Save and continue');
+      await waitForText('restored from a backup');
+      await capture('receipt-sequence');
+      await fill('Next number', '42');
+      await press('Confirm number');
+      await waitForText('Issue a receipt for');
+      await capture('receipt-confirm');
+      await press('Issue receipt');
+      await press('E-mail');
+      await fill('Send to', 'anita@example.org');
+      await capture('receipt-email');
+      await press('Send receipt');
+      await waitForText('E-mailed to');
+      await capture('receipt-issued');
+      await page.context().setOffline(true);
+      await press(/View receipt/);
+      await waitForText('Not on this phone yet');
+      await capture('receipt-offline');
+    },
+  },
+  {
+    name: 'receipt',
+    async run({ page, press, waitForText, openModule, capture }) {
+      await openModule('Donations');
+      await press(/Ramesh Joshi.*Void/);
+      await capture('receipt-voided');
+      await press(/View receipt/);
+      await page.locator('canvas').waitFor();
+      await capture('receipt-preview-void');
+      await press('Back');
+      await press('Corrected entry');
+      await press(/View receipt/);
+      await page.locator('canvas').waitFor();
+      await capture('receipt-preview');
+      await press('Back');
+      await page.getByText('Void and re-enter').scrollIntoViewIfNeeded();
+      await capture('receipt-actions');
+      await press('Move to another donor');
+      await waitForText('Move donation');
+      await capture('donor-picker');
+    },
+  },
+  {
+    name: 'settings',
+    async run({ press, openModule, capture }) {
+      await openModule('Settings');
+      await press('Receipt settings');
+      await capture('receipt-settings');
+      await press(/In force/);
+      await capture('receipt-approval');
+      await press('Close');
+      await press('Next receipt');
+      await capture('receipt-numbers');
+    },
+  },
+  {
+    name: 'donors',
+    async run({ page, press, waitForText, openModule, capture }) {
+      await openModule('Donations');
+      await press('Donors', 'tab');
+      await press('Top donors', 'radio');
+      await capture('donors');
+      await press(/श्रीमती राजलक्ष्मी/);
+      await capture('donor');
+      await page
+        .getByText('Giving history')
+        .evaluate(heading => heading.scrollIntoView({ block: 'center' }));
+      await capture('donor-history');
+      await press(/^Tax year/);
+      await page.locator('canvas').waitFor();
+      await capture('donor-statement');
+      await press('Back');
+      await press('Edit');
+      await capture('donor-form');
+      await press('Close');
+      await press('Back');
+      await press('Likely duplicates', 'radio');
+      await press(/Shri R\. Joshi/);
+      await waitForText('Is this the same person?');
+      await capture('donor-duplicate');
+      await press(/Ramesh Joshi/);
+      await capture('donor-merge');
+    },
+  },
+  {
+    name: 'missing-receipts',
+    async run({ press, waitForText, openModule, capture }) {
+      await openModule('Donations');
+      await press(/^Period/);
+      await press('All time', 'radio');
+      await capture('receipts-ledger');
+      await press('Missing receipts');
+      await capture('receipts-missing');
+      await press(/^Generate \d+/);
+      await press('Issue receipts');
+      await waitForText(/[1-9]\d* of \d+ done/);
+      await capture('receipts-progress');
+      await waitForText('No receipts are missing');
+      await capture('receipts-done');
+    },
+  },
+];
