@@ -50,7 +50,7 @@ class ServerProcess:
     _process: asyncio.subprocess.Process
 
     def __init__(self, environment: Mapping[str, str], log_path: Path, worker_count: int) -> None:
-        self._environment = environment
+        self.environment = environment
         self._worker_count = worker_count
         self.log_path = log_path
         self.port = find_free_port()
@@ -67,7 +67,7 @@ class ServerProcess:
             self._process = await asyncio.create_subprocess_exec(
                 *(NYAS_EXECUTABLE, "serve", f"--port={self.port}"),
                 f"--workers={self._worker_count}",
-                env=self._environment,
+                env=self.environment,
                 stdout=log_file,
                 stderr=log_file,
                 # A process group of its own lets `kill` reach the workers and nothing else.
