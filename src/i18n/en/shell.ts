@@ -71,6 +71,8 @@ export const shell = {
       todayAmount: '{{amount, rupees}} today',
       dayAmount: '{{amount, rupees}} on {{date}}',
       waiting: 'Waiting for you',
+      latestMessages: 'Latest messages',
+      seeAll: 'See all',
       comingUp: 'Coming up',
       calendar: 'Calendar',
       planEvent: 'Plan an event',
@@ -102,6 +104,14 @@ export const shell = {
       },
     },
     settings: {
+      trust: {
+        receipts: 'Receipt settings',
+        receiptsHint: 'Trust details, numbering, tax approval',
+        topics: 'Push topics',
+        topicsHint: 'What devotees can subscribe to',
+        audit: 'Audit log',
+        auditHint: 'Who changed what, and when',
+      },
       profile: {
         title: 'Your profile',
         saved: 'Profile saved',

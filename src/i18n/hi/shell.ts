@@ -72,6 +72,8 @@ export const shell: typeof english = {
       todayAmount: 'आज {{amount, rupees}}',
       dayAmount: '{{date}} को {{amount, rupees}}',
       waiting: 'आपकी प्रतीक्षा में',
+      latestMessages: 'नए संदेश',
+      seeAll: 'सभी देखें',
       comingUp: 'आगे क्या है',
       calendar: 'कैलेंडर',
       planEvent: 'कार्यक्रम तय करें',
@@ -103,6 +105,14 @@ export const shell: typeof english = {
       },
     },
     settings: {
+      trust: {
+        receipts: 'रसीद की सेटिंग',
+        receiptsHint: 'ट्रस्ट की जानकारी, क्रमांक, कर स्वीकृति',
+        topics: 'सूचना के विषय',
+        topicsHint: 'जिनकी सूचनाएँ भक्त पा सकते हैं',
+        audit: 'ऑडिट लॉग',
+        auditHint: 'किसने, कब, क्या बदला',
+      },
       profile: {
         title: 'आपकी प्रोफ़ाइल',
         saved: 'प्रोफ़ाइल सहेजी गई',

@@ -1,22 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useDashboard } from '../../api/dashboard';
+import { ComingUp } from '../../components/dashboard/ComingUp';
 import { DonationSummaryCard } from '../../components/dashboard/DonationSummaryCard';
+import { FailedBroadcasts } from '../../components/dashboard/FailedBroadcasts';
+import { LatestMessages } from '../../components/dashboard/LatestMessages';
 import { QueueCards } from '../../components/dashboard/QueueCards';
-import {
-  Button,
-  icons,
-  QueryScrollView,
-  Row,
-  Screen,
-} from '../../components/ui';
-import { useSession } from '../../session/AuthProvider';
+import { QuickActions } from '../../components/dashboard/QuickActions';
+import { SetupChecklist } from '../../components/dashboard/SetupChecklist';
+import { QueryScrollView, Screen } from '../../components/ui';
+import { useHasPermission, useSession } from '../../session/AuthProvider';
 
 export function DashboardScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [firstName] = useSession().account.name.split(' ');
+  const hasInbox = useHasPermission('inbox');
+  const hasEvents = useHasPermission('events');
+  const showsMessages = hasInbox && !hasEvents;
   return (
     <Screen title={t('dashboard.greeting', { name: firstName })} leading="menu">
       <QueryScrollView query={useDashboard()}>
@@ -25,20 +25,19 @@ export function DashboardScreen() {
             {dashboard.donations && (
               <DonationSummaryCard summary={dashboard.donations} />
             )}
-            <Row gap="md" wrap>
-              {dashboard.donations && (
-                <Button
-                  grow
-                  size="small"
-                  variant="tinted"
-                  icon={icons.Plus}
-                  label={t('donations.add')}
-                  requiresOnline
-                  onPress={() => navigation.navigate('DonationForm', {})}
-                />
-              )}
-            </Row>
+            <QuickActions />
+            {dashboard.setup && <SetupChecklist setup={dashboard.setup} />}
+            {dashboard.broadcasts && (
+              <FailedBroadcasts summary={dashboard.broadcasts} />
+            )}
             <QueueCards dashboard={dashboard} />
+            {dashboard.events && (
+              <ComingUp
+                events={dashboard.events}
+                nextBroadcast={dashboard.broadcasts?.next}
+              />
+            )}
+            {showsMessages && <LatestMessages />}
           </>
         )}
       </QueryScrollView>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { LanguageRow } from '../../components/settings/LanguageRow';
+import { TrustRows } from '../../components/settings/TrustRows';
 import {
   ActionRow,
   Avatar,
@@ -62,6 +63,7 @@ export function SettingsScreen() {
             </Row>
           </ListRow>
         </RowGroup>
+        <TrustRows />
         <RowGroup>
           <LanguageRow />
           <ActionRow
