@@ -3,12 +3,24 @@ import { BroadcastFormScreen } from '../../screens/broadcasts/BroadcastFormScree
 import { BroadcastsScreen } from '../../screens/broadcasts/BroadcastsScreen';
 import { TopicFormScreen } from '../../screens/broadcasts/TopicFormScreen';
 import { TopicsScreen } from '../../screens/broadcasts/TopicsScreen';
+import { BioFormScreen } from '../../screens/impact/BioFormScreen';
+import { CounterFormScreen } from '../../screens/impact/CounterFormScreen';
+import { ImpactScreen } from '../../screens/impact/ImpactScreen';
+import { TestimonialFormScreen } from '../../screens/impact/TestimonialFormScreen';
+import { TrusteeFormScreen } from '../../screens/impact/TrusteeFormScreen';
 
-export const broadcastModules = { Broadcasts: BroadcastsScreen };
+export const broadcastModules = {
+  Broadcasts: BroadcastsScreen,
+  Impact: ImpactScreen,
+};
 
 export const broadcastScreens = {
+  BioForm: BioFormScreen,
   BroadcastDetail: BroadcastDetailScreen,
   BroadcastForm: BroadcastFormScreen,
+  CounterForm: CounterFormScreen,
+  TestimonialForm: TestimonialFormScreen,
   TopicForm: TopicFormScreen,
   Topics: TopicsScreen,
+  TrusteeForm: TrusteeFormScreen,
 };
