@@ -24,8 +24,7 @@ export const showcase: typeof english = {
         rosterHint_other: 'सूची में {{count, grouped}} स्वीकृत स्वयंसेवक हैं।',
         ledgerHint: 'बही का कुल योग {{amount, rupees}} है।',
         useRecorded: 'यही आँकड़ा भरें',
-        explanation:
-          'ये आँकड़े भक्तों को उनके ऐप में दिखते हैं। ये तभी बदलते हैं जब आप बदलें।',
+        explanation: 'ये आँकड़े भक्तों को उनके ऐप में दिखते हैं। ये तभी बदलते हैं जब आप बदलें।',
         formHint: 'सहेजते ही यह भक्तों को दिखेगा।',
         saved: 'आँकड़ा बदल दिया गया',
       },
