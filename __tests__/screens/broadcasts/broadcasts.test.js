@@ -14,6 +14,7 @@ import {
   runSchedulerAt,
   signInWithTopic,
 } from '../../support/broadcasts';
+import { interceptRequests } from '../../support/network';
 
 let editor;
 
@@ -228,6 +229,29 @@ describe('a failed broadcast', () => {
     await press('Send now');
 
     expect(await screen.findByText('Sent to “Daily arti”')).toBeOnTheScreen();
+  });
+});
+
+describe('with no push sender bound', () => {
+  let restoreRequests;
+
+  // The dev server always has a sender, so this answers as a server without one does.
+  beforeEach(() => {
+    restoreRequests = interceptRequests((request, send) =>
+      request.url.endsWith('/broadcasts/delivery')
+        ? Response.json({ isConnected: false, maxAttemptCount: 4 })
+        : send(),
+    );
+  });
+
+  afterEach(() => restoreRequests());
+
+  test('the screen says that delivery is not connected', async () => {
+    await openBroadcasts();
+
+    expect(
+      await screen.findByText('Delivery is not connected'),
+    ).toBeOnTheScreen();
   });
 });
 

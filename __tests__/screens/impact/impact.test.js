@@ -121,7 +121,7 @@ describe('as a Content Editor', () => {
 
     test('Move changes their public order', async () => {
       await press('Move');
-      await press(/start|first/i);
+      await press('Move to the start');
 
       await waitFor(async () =>
         expect(await listPublic('trustees', 'name')).toEqual(['Uma', 'Asha']),
