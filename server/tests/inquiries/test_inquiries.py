@@ -31,6 +31,14 @@ async def test_search_matches_the_message_text(moderator):
     assert await list_names(moderator, "/inquiries", search="WHEELCHAIR") == ["Tarun"]
 
 
+@pytest.mark.parametrize("search", ["14-03-2027", "098200 12345"])
+async def test_search_for_digits_matches_typed_text_and_phone_numbers(moderator, search):
+    await create_inquiry(moderator, name="Tarun", message="On 14-03-2027?", phone="9820012345")
+    await create_inquiry(moderator)
+
+    assert await list_names(moderator, "/inquiries", search=search) == ["Tarun"]
+
+
 async def test_reading_a_message_lowers_the_unread_count(moderator):
     inquiry_id, _ = await create_inquiry_ids(moderator, 2)
 

@@ -2,6 +2,7 @@
 import { t } from 'i18next';
 import { z } from 'zod';
 
+import { getLinkTargetKind } from '../../api/linkTargets';
 import type { AuditEntryRead } from '../../api/schema';
 import { formatDate, formatDateTime } from '../../utils/dateFormats';
 import { formatNumber, formatRupees } from '../../utils/numbers';
@@ -60,8 +61,8 @@ function formatApprovals(value: unknown): string {
 }
 
 function formatLink(value: unknown): string {
-  const [, screenName] = /^\/(\w+)/.exec(String(value)) ?? [];
-  return screenName ? translateName('audit.links', screenName) : String(value);
+  const kind = getLinkTargetKind(String(value));
+  return kind ? t(`broadcasts.link.kinds.${kind}`) : String(value);
 }
 
 const FORMATTERS_BY_FIELD: Record<string, Formatter> = {
@@ -80,14 +81,14 @@ const FORMATTERS_BY_FIELD: Record<string, Formatter> = {
   method: buildEnumFormatter('donations.methods'),
   nextRunAt: formatInstant,
   phone: value => formatPhone(String(value)),
-  repeat: buildEnumFormatter('audit.repeats'),
+  repeat: buildEnumFormatter('broadcasts.repeats'),
   replacesId: () => t('common.yes'),
   role: buildEnumFormatter('common.roles'),
   sendAt: formatInstant,
-  state: buildEnumFormatter('audit.broadcastStates'),
+  state: buildEnumFormatter('broadcasts.states'),
   status: buildEnumFormatter('volunteers.statuses'),
   target: formatPaise,
-  taxIdType: buildEnumFormatter('audit.taxIdTypes'),
+  taxIdType: buildEnumFormatter('donors.taxIdTypes'),
   topic: formatReference,
   totalAmount: formatPaise,
 };

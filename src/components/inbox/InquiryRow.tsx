@@ -10,9 +10,9 @@ import { Avatar, Column, Icon, icons, Row, Text, Touchable } from '../ui';
 type Props = {
   inquiry: InquiryRead;
   /** Undefined outside selection mode. */
-  isSelected: boolean | undefined;
+  isSelected?: boolean;
   onPress(): void;
-  onLongPress(): void;
+  onLongPress?(): void;
 };
 
 function formatArrival(instant: string): string {

@@ -137,29 +137,4 @@ export const audit = {
     voidReason: 'Reason',
     volunteers: 'Volunteers',
   },
-  links: {
-    posts: 'An article',
-    events: 'An event',
-  },
-  repeats: {
-    none: 'Once',
-    daily: 'Daily',
-    alternate: 'Alternate days',
-    weekly: 'Weekly',
-    monthly: 'Monthly',
-  },
-  broadcastStates: {
-    scheduled: 'Scheduled',
-    paused: 'Paused',
-    sent: 'Sent',
-    failed: 'Failed',
-    cancelled: 'Deleted',
-  },
-  taxIdTypes: {
-    pan: 'PAN',
-    passport: 'Passport',
-    voter_id: 'Voter ID',
-    driving_licence: 'Driving licence',
-    foreign_tax_number: 'Foreign tax number',
-  },
 };

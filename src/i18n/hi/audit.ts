@@ -139,29 +139,4 @@ export const audit: typeof english = {
     voidReason: 'कारण',
     volunteers: 'स्वयंसेवक',
   },
-  links: {
-    posts: 'एक लेख',
-    events: 'एक कार्यक्रम',
-  },
-  repeats: {
-    none: 'एक बार',
-    daily: 'रोज़',
-    alternate: 'एक दिन छोड़कर',
-    weekly: 'हर हफ़्ते',
-    monthly: 'हर महीने',
-  },
-  broadcastStates: {
-    scheduled: 'निर्धारित',
-    paused: 'रुकी हुई',
-    sent: 'भेजी गई',
-    failed: 'विफल',
-    cancelled: 'हटाई गई',
-  },
-  taxIdTypes: {
-    pan: 'पैन',
-    passport: 'पासपोर्ट',
-    voter_id: 'मतदाता पहचान पत्र',
-    driving_licence: 'ड्राइविंग लाइसेंस',
-    foreign_tax_number: 'विदेशी कर संख्या',
-  },
 };

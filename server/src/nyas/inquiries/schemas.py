@@ -4,8 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from nyas.core.contact_search import ContactSearch
-from nyas.core.fields import Email, Name, OptionalEmail, OptionalPhone, Text, Title
+from nyas.core.fields import Email, Name, OptionalEmail, OptionalPhone, Search, Text, Title
 from nyas.core.pagination import PageQuery
 from nyas.core.schemas import ApiModel, CreateBody, RequestBody
 from nyas.inquiries.models import InquiryState
@@ -28,7 +27,7 @@ class InquirySelection(RequestBody):
 
 
 class InquiryQuery(PageQuery):
-    search: ContactSearch | None = Field(default=None, description="Sender, subject or message.")
+    search: Search | None = Field(default=None, description="Sender, subject or message.")
     state: InquiryState | None = None
 
 

@@ -5,23 +5,25 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from nyas.core.contact_search import match_text_or_phone
 from nyas.core.database import fetch_one, select_fields
 from nyas.core.errors import NotFoundError
 from nyas.core.live_events import publish_event
 from nyas.core.pagination import Page, fetch_page
 from nyas.core.permissions import Permission
-from nyas.core.search import match_text
 from nyas.inquiries.models import Inquiry
 from nyas.inquiries.schemas import InquiryCreate, InquiryQuery, InquiryRead
 
 SELECT_INQUIRIES = select_fields(Inquiry, InquiryRead, received_at=Inquiry.created_at)
-SEARCH_COLUMNS = (Inquiry.name, Inquiry.email, Inquiry.phone, Inquiry.subject, Inquiry.message)
+SEARCH_COLUMNS = (Inquiry.name, Inquiry.email, Inquiry.subject, Inquiry.message)
 
 
 async def list_inquiries(session: AsyncSession, query: InquiryQuery) -> Page[InquiryRead]:
     statement = SELECT_INQUIRIES
     if query.search:
-        statement = statement.where(match_text(query.search, *SEARCH_COLUMNS))
+        statement = statement.where(
+            match_text_or_phone(query.search, *SEARCH_COLUMNS, phone=Inquiry.phone)
+        )
     if query.state:
         statement = statement.where(Inquiry.state == query.state)
     sort_key = [Inquiry.created_at, Inquiry.id]

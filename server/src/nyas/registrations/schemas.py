@@ -4,8 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from nyas.core.contact_search import ContactSearch
-from nyas.core.fields import Name, Phone
+from nyas.core.fields import Name, Phone, Search
 from nyas.core.pagination import PageQuery
 from nyas.core.schemas import ApiModel, CreateBody
 from nyas.registrations.models import Programme, RegistrationStatus
@@ -20,7 +19,7 @@ class RegistrationCreate(CreateBody):
 
 
 class RegistrationFilter(ApiModel):
-    search: ContactSearch | None = Field(default=None, description="Name, phone or session.")
+    search: Search | None = Field(default=None, description="Name, phone or session.")
     programme: Programme | None = None
     session_label: Name | None = None
 

@@ -4,12 +4,12 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from nyas.core.contact_search import match_text_or_phone
 from nyas.core.counts import count_by_value
 from nyas.core.database import fetch_one, get_record, select_fields
 from nyas.core.live_events import publish_event
 from nyas.core.pagination import Page, fetch_page
 from nyas.core.permissions import Permission
-from nyas.core.search import match_text
 from nyas.registrations.models import Programme, Registration, RegistrationStatus
 from nyas.registrations.schemas import (
     ProgrammeSessionList,
@@ -26,7 +26,7 @@ MAX_LISTED_SESSIONS = 100
 RECENT_REGISTRATION_COUNT = 5000
 
 SELECT_REGISTRATIONS = select_fields(Registration, RegistrationRead)
-SEARCH_COLUMNS = (Registration.name, Registration.phone, Registration.session_label)
+SEARCH_COLUMNS = (Registration.name, Registration.session_label)
 
 
 async def list_registrations(
@@ -91,7 +91,7 @@ async def set_status(
 def _build_conditions(registration_filter: RegistrationFilter) -> list[ColumnElement[bool]]:
     conditions = []
     if search := registration_filter.search:
-        conditions.append(match_text(search, *SEARCH_COLUMNS))
+        conditions.append(match_text_or_phone(search, *SEARCH_COLUMNS, phone=Registration.phone))
     if registration_filter.programme:
         conditions.append(Registration.programme == registration_filter.programme)
     if registration_filter.session_label:
