@@ -81,6 +81,36 @@ describe('generating', () => {
     expect(extractPdfText(content)).toMatch(/Seva Trust.*section 354.*URN1/);
   });
 
+  test('“Save and generate receipt” asks only for the missing trust details', async () => {
+    await renderApp(admin);
+    await press('Add donation');
+    await fill('Amount', '5001');
+    await fill('Donor', 'Anita Deshpande');
+
+    await press('Save and generate receipt');
+    await fillTrustDetails();
+    await press('We have no approval', 'radio');
+    await press('Save and continue');
+
+    expect(await screen.findByText('TR-2027-00001')).toBeOnTheScreen();
+  });
+
+  test('“Void and re-enter” keeps the donor and gives the correction its own receipt', async () => {
+    const { id, donorId } = await createDonationWithReceipt(admin);
+    await openDonation(admin);
+
+    await press('Void and re-enter');
+    await fill('Reason for voiding', 'Wrong amount');
+    await fill('Amount', '501');
+    await press('Save and generate receipt');
+    await screen.findByText('TR-2027-00002');
+
+    expect((await admin.get('/donations')).items).toMatchObject([
+      { replacesId: id, donorId, amount: 501_00 },
+      { id, voidReason: 'Wrong amount' },
+    ]);
+  });
+
   test('the question about an approval must be answered', async () => {
     await createDonation(admin);
     await openDonation(admin);
@@ -160,6 +190,17 @@ describe('an issued receipt', () => {
         'E-mailed to anita@example.org on 10 Jan 2027, 9:30 am',
       ),
     ).toBeOnTheScreen();
+  });
+
+  test('a failed e-mail is shown in the sheet', async () => {
+    await createDonationWithReceipt(admin, { donorEmail: 'anita@example.org' });
+    await server.put('/dev/mail', { isAvailable: false });
+    await openDonation(admin);
+
+    await press('E-mail');
+    await press('Send receipt');
+
+    expect(await screen.findByText(/couldn’t send the e-mail/)).toBeOnTheScreen();
   });
 
   test('a mistyped address is refused at its field', async () => {

@@ -79,6 +79,31 @@ module.exports = [
     },
   },
   {
+    name: 'donation-form',
+    async run({ press, fill, waitForText, openModule, capture }) {
+      await openModule('Donations');
+      await press('Add donation');
+      await press('Save');
+      await capture('form-errors');
+      await fill('Amount', '2,00,000');
+      await fill('Donor', 'Rames');
+      await waitForText('PAN on file');
+      await capture('form-suggestions');
+      await press(/^Ramesh Joshi.*on file/);
+      await press('Cash', 'radio');
+      await press('Donation box, paper receipt, corpus');
+      await capture('form-more');
+      await press('Save and generate receipt');
+      await waitForText('Over the cash limit');
+      await capture('form-cash-limit');
+      await press('Record it anyway');
+      await waitForText('View receipt');
+      await capture('form-receipt');
+      await press('Void and re-enter');
+      await capture('form-reenter');
+    },
+  },
+  {
     name: 'settings',
     async run({ press, openModule, capture }) {
       await openModule('Settings');

@@ -41,6 +41,14 @@ export function DonationLinks({ donation }: { donation: DonationRead }) {
           onPress={() => navigation.navigate('DonorDetail', { id: donorId })}
         />
       )}
+      <ActionRow
+        icon={icons.History}
+        label={t('donations.history')}
+        hasChevron
+        onPress={() =>
+          navigation.navigate('AuditLog', { entityId: donation.id })
+        }
+      />
     </RowGroup>
   );
 }

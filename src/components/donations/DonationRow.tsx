@@ -46,7 +46,7 @@ export function DonationRow({
 }
 
 type AmountProps = {
-  donation: DonationRead;
+  donation: Pick<DonationRead, 'amount' | 'voided'>;
   variant?: 'small' | 'body' | 'display';
 };
 

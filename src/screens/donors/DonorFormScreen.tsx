@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -35,9 +36,12 @@ export function DonorFormScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { t } = useTranslation();
   const query = useDonor(route.params.id);
   // The form starts from current details, so that saving does not bring back outdated ones.
-  const isOutdated = query.isFetching && !query.isFetchedAfterMount;
-  if (query.data && !isOutdated) {
-    return <DonorForm donor={query.data} />;
+  const [initialDonor, setInitialDonor] = useState<DonorRead>();
+  if (!initialDonor && query.data && !query.isFetching) {
+    setInitialDonor(query.data);
+  }
+  if (initialDonor) {
+    return <DonorForm donor={initialDonor} />;
   }
   return (
     <Screen title={t('donors.edit')} leading="close" fill="surface">
