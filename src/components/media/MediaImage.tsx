@@ -15,7 +15,7 @@ type Props = {
   resizeMode?: 'cover' | 'contain';
   /** Without one the image is decorative, and screen readers skip it. */
   label?: string;
-  placeholderIcon?: IconComponent;
+  placeholderIcon?: IconComponent | null;
   /** Once loaded, the image's own proportions replace the `aspectRatio` of `style`. */
   hasNaturalRatio?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -59,7 +59,9 @@ export function MediaImage({
           onError={() => setFailure({ uri, isOnline })}
         />
       ) : (
-        <Icon icon={placeholderIcon} size={28} color="textSecondary" />
+        placeholderIcon && (
+          <Icon icon={placeholderIcon} size={28} color="textSecondary" />
+        )
       )}
     </View>
   );

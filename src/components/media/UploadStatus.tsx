@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { isTransientError } from '../../api/errors';
 import type { Upload } from '../../api/UploadQueue';
+import { spacing } from '../../constants/theme';
 import { getErrorText } from '../../i18n/errorText';
-import { Button, Column, Notice, ProgressBar, Row, Text } from '../ui';
+import { Button, Card, Notice, ProgressBar, Row, Text } from '../ui';
 import { useUploadQueue } from './UploadProvider';
 
 type Props = { uploads: Upload[]; onCancel(): void };
@@ -30,7 +32,7 @@ function UploadProgress({ uploads, onCancel }: Props) {
       ? t('media.uploading')
       : t('media.uploadingOf', { number: endedCount + 1, total });
   return (
-    <Column>
+    <Card style={styles.card}>
       <Row justify="space-between">
         <Text variant="small" weight="semibold" aria-live="polite" isNumeric>
           {label}
@@ -46,7 +48,7 @@ function UploadProgress({ uploads, onCancel }: Props) {
         label={label}
         fraction={(endedCount + (current?.fraction ?? 0)) / total}
       />
-    </Column>
+    </Card>
   );
 }
 
@@ -76,3 +78,5 @@ function UploadFailure({ uploads, onCancel }: Props) {
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingTop: spacing.xs, gap: 0 } });

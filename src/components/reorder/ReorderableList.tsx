@@ -74,9 +74,9 @@ export function ReorderableList<Item extends Identified>({
     }
   }
 
-  function endDrag(isDropped: boolean) {
+  function endDrag(position: Point, isDropped: boolean) {
     if (drag && isDropped) {
-      onMove(drag.item.id, drag.index);
+      onMove(drag.item.id, findMovableCell(position)?.index ?? drag.index);
     }
     setDrag(null);
   }
@@ -112,7 +112,7 @@ export function ReorderableList<Item extends Identified>({
       scheduleOnRN(startDrag, { x, y });
     })
     .onUpdate(({ x, y }) => point.set({ x, y }))
-    .onEnd((_event, isDropped) => scheduleOnRN(endDrag, isDropped));
+    .onEnd(({ x, y }, isDropped) => scheduleOnRN(endDrag, { x, y }, isDropped));
 
   const followStyle = useAnimatedStyle(() => ({
     transform: [
@@ -144,6 +144,7 @@ export function ReorderableList<Item extends Identified>({
         {drag && (
           <View aria-hidden style={StyleSheet.absoluteFill}>
             <Animated.View
+              testID="dragged-item"
               style={[styles.lifted, drag.origin.bounds, followStyle]}
             >
               {renderItem(drag.item)}

@@ -116,7 +116,6 @@ export const gallery = {
       date: 'Published on',
       caption: 'Caption',
       scan: 'Scan',
-      unreadablePdf: 'This PDF can’t be shown. It may need a password.',
     },
   },
   errors: {

@@ -116,7 +116,6 @@ export const gallery: typeof english = {
       date: 'प्रकाशन की तारीख़',
       caption: 'विवरण',
       scan: 'स्कैन',
-      unreadablePdf: 'यह PDF नहीं खुल सकी। इस पर पासवर्ड लगा हो सकता है।',
     },
   },
   errors: {

@@ -1,4 +1,22 @@
+import { ArchiveFormScreen } from '../../screens/archive/ArchiveFormScreen';
+import { ArchiveItemScreen } from '../../screens/archive/ArchiveItemScreen';
+import { AlbumFormScreen } from '../../screens/gallery/AlbumFormScreen';
+import { AlbumScreen } from '../../screens/gallery/AlbumScreen';
+import { GalleryScreen } from '../../screens/gallery/GalleryScreen';
+import { PhotoScreen } from '../../screens/gallery/PhotoScreen';
+import { VideoFormScreen } from '../../screens/gallery/VideoFormScreen';
+import { VideoScreen } from '../../screens/gallery/VideoScreen';
+
 export { UploadProvider as GalleryProvider } from '../../components/media/UploadProvider';
 
-export const galleryModules = {};
-export const galleryScreens = {};
+export const galleryModules = { Gallery: GalleryScreen };
+
+export const galleryScreens = {
+  Album: AlbumScreen,
+  AlbumForm: AlbumFormScreen,
+  Photo: PhotoScreen,
+  Video: VideoScreen,
+  VideoForm: VideoFormScreen,
+  ArchiveItem: ArchiveItemScreen,
+  ArchiveForm: ArchiveFormScreen,
+};
