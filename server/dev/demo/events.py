@@ -80,10 +80,12 @@ async def create_demo_data(demo: Demo) -> None:
         f"/events/{evening_arti['id']}/occurrences/{today + timedelta(days=6)}",
         venue="Courtyard",
     )
-    await create_rsvps(demo, chalisa, find_weekday(tomorrow, TUESDAY), seat_count=86)
-    await create_rsvps(demo, satsang, next_sunday, seat_count=24)
-    rsvps = await create_rsvps(demo, bhandara, today + timedelta(days=4), seat_count=212)
-    await demo.post(f"/rsvps/{rsvps[-12]['id']}/cancel")
+    await create_rsvps(demo, chalisa, find_weekday(tomorrow, TUESDAY), split_seats(demo, 86))
+    await create_rsvps(demo, satsang, next_sunday, split_seats(demo, 24))
+    # The last three parties are waitlisted, and the cancellation promotes the first of them.
+    party_sizes = [*split_seats(demo, 198), 2, 2, 4, 2]
+    rsvps = await create_rsvps(demo, bhandara, today + timedelta(days=4), party_sizes)
+    await demo.post(f"/rsvps/{rsvps[-4]['id']}/cancel")
 
 
 def find_weekday(date_from: date, weekday: int) -> date:
@@ -107,11 +109,14 @@ async def create_event(
     )
 
 
-async def create_rsvps(demo: Demo, event: Any, day: date, *, seat_count: int) -> list[Any]:
-    """Create parties that ask for `seat_count` seats in all, over the last few days."""
+def split_seats(demo: Demo, seat_count: int) -> list[int]:
     party_sizes: list[int] = []
     while sum(party_sizes) < seat_count:
         party_sizes.append(min(demo.random.randint(1, 6), seat_count - sum(party_sizes)))
+    return party_sizes
+
+
+async def create_rsvps(demo: Demo, event: Any, day: date, party_sizes: list[int]) -> list[Any]:
     people = demo.create_people(len(party_sizes))
     people[-5]["name"] = HINDI_NAMES[-1]
     del people[-4]["email"]

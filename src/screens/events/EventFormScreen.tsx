@@ -10,7 +10,6 @@ import {
 } from '../../components/events/useEventForm';
 import { useSaveEvent } from '../../components/events/useSaveEvent';
 import {
-  ChipsField,
   DateField,
   EnumField,
   FieldRow,
@@ -54,7 +53,7 @@ export function EventFormScreen({
       )}
       <TextField control={control} name="title" label={t('common.title')} />
       {!occurrence && (
-        <ChipsField
+        <EnumField
           control={control}
           name="type"
           label={t('events.form.type')}
