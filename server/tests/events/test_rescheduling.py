@@ -1,4 +1,5 @@
 import asyncio
+import random
 from datetime import timedelta
 
 import pytest
@@ -14,6 +15,7 @@ from tests.support.events import (
     get_occurrence,
     get_occurrence_path,
     list_occurrence_dates,
+    list_occurrences,
     list_rsvps,
     update_event,
     update_occurrence,
@@ -111,3 +113,28 @@ async def test_rsvp_and_simultaneous_schedule_change_cannot_both_succeed(editor)
     )
 
     assert sorted(response.is_success for response in responses) == [False, True]
+
+
+@pytest.mark.parametrize("seed", range(4))
+async def test_random_edits_keep_every_rsvp_in_the_calendar(editor, clock, seed):
+    generator = random.Random(seed)
+    event = await create_event(editor, capacity=2)
+    rsvp_count = 0
+
+    for _ in range(25):
+        times = build_times(f"2027-01-{generator.randint(8, 24):02}")
+        occurrence = generator.choice(await list_occurrences(editor, includeCancelled=True))
+        if not occurrence["cancelled"]:
+            await create_rsvp(editor, event, occurrenceDate=occurrence["occurrenceDate"])
+            rsvp_count += 1
+        if generator.random() < 0.3:
+            await update_occurrence(editor, event, occurrence["occurrenceDate"], **times)
+        else:
+            repeat = generator.choice(["none", "none", "daily", "weekly", "monthly"])
+            await update_event(
+                editor, event, repeat=repeat, cancelAffectedOccurrences=True, **times
+            )
+        clock.advance(timedelta(hours=8))
+
+        items = await list_occurrences(editor, includeCancelled=True)
+        assert sum(item["goingSeats"] + item["waitlistedSeats"] for item in items) == rsvp_count

@@ -19,6 +19,7 @@ import { useAttendees } from '../../components/rsvps/useAttendees';
 import {
   Button,
   Column,
+  getVisibleData,
   IconButton,
   icons,
   QueryList,
@@ -27,7 +28,6 @@ import {
   Screen,
   SectionHeader,
 } from '../../components/ui';
-import { getVisibleData } from '../../components/ui/data/QueryState';
 import { createStyles, spacing } from '../../constants/theme';
 import { ExportButton } from '../../exports/ExportButton';
 
