@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useComments, type CommentFilter } from '../../api/comments';
@@ -15,6 +15,7 @@ import {
   Screen,
   type TabScreenProps,
 } from '../../components/ui';
+import { useSelection } from '../../utils/useSelection';
 
 const MAX_SELECTED_COUNT = fieldLimits.CommentModeration.ids.maxItems;
 
@@ -35,30 +36,21 @@ export function CommentListTab({
   const { t } = useTranslation();
   const query = useComments(filter);
   const moderate = useModeration();
-  // Null unless the user is selecting.
-  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const comments = query.data ?? [];
-  const selection = comments.filter(({ id }) => selectedIds?.includes(id));
+  const selection = useSelection(comments, MAX_SELECTED_COUNT);
+  const selectedComments = comments.filter(({ id }) =>
+    selection.ids.includes(id),
+  );
   const emptyKey = filter.status ?? 'thread';
   const addAction = onAdd && { label: t('comments.add'), onPress: onAdd };
-
-  const selectIds = (ids: string[]) =>
-    setSelectedIds(ids.slice(0, MAX_SELECTED_COUNT));
-
-  function toggleComment(id: string) {
-    const ids = selectedIds ?? [];
-    selectIds(
-      ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id],
-    );
-  }
 
   const getBulkButtonProps = (status: CommentStatus) => ({
     grow: true,
     requiresOnline: true,
-    disabled: selection.length === 0,
+    disabled: selection.ids.length === 0,
     async onPress() {
-      if (await moderate(selection, status)) {
-        setSelectedIds(null);
+      if (await moderate(selectedComments, status)) {
+        selection.end();
       }
     },
   });
@@ -68,12 +60,12 @@ export function CommentListTab({
       <IconButton
         icon={icons.CheckCheck}
         label={t('comments.selectAll')}
-        onPress={() => selectIds(comments.map(({ id }) => id))}
+        onPress={selection.selectAll}
       />
       <IconButton
         icon={icons.X}
         label={t('comments.endSelection')}
-        onPress={() => setSelectedIds(null)}
+        onPress={selection.end}
       />
     </>
   );
@@ -84,7 +76,7 @@ export function CommentListTab({
           icon={icons.ListChecks}
           label={t('comments.select')}
           requiresOnline
-          onPress={() => setSelectedIds([])}
+          onPress={selection.start}
         />
       )}
       {addAction && (
@@ -102,11 +94,11 @@ export function CommentListTab({
     <Screen
       {...screenProps}
       title={
-        selectedIds
-          ? t('comments.selectedCount', { count: selection.length })
+        selection.isActive
+          ? t('comments.selectedCount', { count: selection.ids.length })
           : screenProps.title
       }
-      actions={selectedIds ? selectionActions : listActions}
+      actions={selection.isActive ? selectionActions : listActions}
     >
       <QueryList
         query={query}
@@ -117,8 +109,12 @@ export function CommentListTab({
           <CommentCard
             comment={comment}
             isInThread={filter.postId !== undefined}
-            isSelected={selectedIds?.includes(comment.id)}
-            onToggle={() => toggleComment(comment.id)}
+            isSelected={
+              selection.isActive
+                ? selection.ids.includes(comment.id)
+                : undefined
+            }
+            onToggle={() => selection.toggle(comment.id)}
             onModerate={status => moderate([comment], status)}
           />
         )}
@@ -129,7 +125,7 @@ export function CommentListTab({
           action: addAction,
         }}
       />
-      {selectedIds && (
+      {selection.isActive && (
         <BottomBar>
           {filter.status !== 'hidden' && (
             <Button
