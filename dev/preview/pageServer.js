@@ -8,7 +8,7 @@ function buildPage(bundleUrl, serverAddress) {
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <link rel="icon" href="data:,">
 <title>Nyas preview</title>
-<style>html, body, #root { height: 100%; margin: 0; overflow: hidden } #root { display: flex }</style>
+<style>html, body, #root { height: 100%; margin: 0; overflow: clip } #root { display: flex }</style>
 <div id="root"></div>
 <script>window.NYAS_SERVER_ADDRESS = ${JSON.stringify(serverAddress)}</script>
 <script src="/pdf.js"></script>

@@ -6,11 +6,12 @@ function getMaxScale(element) {
   const fiberKey = Object.keys(element).find(key =>
     key.startsWith('__reactFiber'),
   );
-  return (
-    element[fiberKey]?.return?.return?.memoizedProps?.maxFontSizeMultiplier ??
-    element[fiberKey]?.return?.memoizedProps?.maxFontSizeMultiplier ??
-    Infinity
-  );
+  for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+    if (fiber.memoizedProps?.maxFontSizeMultiplier) {
+      return fiber.memoizedProps.maxFontSizeMultiplier;
+    }
+  }
+  return Infinity;
 }
 
 let restoreSizes = [];

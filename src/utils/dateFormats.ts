@@ -1,5 +1,4 @@
 import { format } from 'date-fns/format';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enIN } from 'date-fns/locale/en-IN';
 import { hi } from 'date-fns/locale/hi';
 import { parseISO } from 'date-fns/parseISO';
@@ -8,7 +7,8 @@ import i18next, { t } from 'i18next';
 import { getCurrentInstant, getToday, shiftDate, splitInstant } from './dates';
 
 const MINUTE_MS = 60_000;
-const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
 
 const getLocale = () => (i18next.language === 'hi' ? hi : enIN);
 
@@ -57,18 +57,20 @@ export function formatDayTime(instant: string | number): string {
 
 /** "2 hours ago" within a week, and the date after that. */
 export function formatTimeAgo(instant: string): string {
-  const now = getCurrentInstant();
-  const age = now.getTime() - Date.parse(instant);
+  const age = getCurrentInstant().getTime() - Date.parse(instant);
   if (age < MINUTE_MS) {
     return t('common.justNow');
   }
-  if (age > WEEK_MS) {
-    return formatDay(splitInstant(instant).date);
+  if (age < HOUR_MS) {
+    return t('common.minutesAgo', { count: Math.floor(age / MINUTE_MS) });
   }
-  return formatDistanceStrict(new Date(instant), now, {
-    addSuffix: true,
-    locale: getLocale(),
-  });
+  if (age < DAY_MS) {
+    return t('common.hoursAgo', { count: Math.floor(age / HOUR_MS) });
+  }
+  if (age < 7 * DAY_MS) {
+    return t('common.daysAgo', { count: Math.floor(age / DAY_MS) });
+  }
+  return formatDay(splitInstant(instant).date);
 }
 
 /** "2026-27" */

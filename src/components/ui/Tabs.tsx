@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { createStyles, spacing, TOUCH_TARGET } from '../../constants/theme';
@@ -14,9 +15,16 @@ type Props<T> = {
 
 export function Tabs<T>({ tabs, value, onChange }: Props<T>) {
   const styles = useStyles();
+  const scrollView = useRef<ScrollView>(null);
+  const scrollToTab = (x: number) =>
+    scrollView.current?.scrollTo({
+      x: Math.max(0, x - spacing.xxl),
+      animated: false,
+    });
   return (
     <View role="tablist" style={styles.bar}>
       <ScrollView
+        ref={scrollView}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
@@ -28,6 +36,9 @@ export function Tabs<T>({ tabs, value, onChange }: Props<T>) {
               key={String(tab.value)}
               role="tab"
               aria-selected={isSelected}
+              onLayout={event =>
+                isSelected && scrollToTab(event.nativeEvent.layout.x)
+              }
               onPress={() => onChange(tab.value)}
               style={[styles.tab, isSelected && styles.selected]}
             >
