@@ -126,7 +126,8 @@ export function describeChanges(entry: AuditEntryRead): FieldChange[] {
       label: translateName('audit.fields', field),
       oldText: formatValue(field, oldValues),
       newText: formatValue(field, newValues),
-    }));
+    }))
+    .sort((first, second) => first.label.localeCompare(second.label));
 }
 
 /** "Donation voided" */

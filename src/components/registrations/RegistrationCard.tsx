@@ -38,9 +38,7 @@ export function RegistrationCard({ registration, onChangeStatus }: Props) {
       <Row gap="md">
         <Avatar name={name} />
         <Column grow>
-          <Text weight="semibold" numberOfLines={2}>
-            {name}
-          </Text>
+          <Text weight="semibold">{name}</Text>
           <Text variant="caption" color="textSecondary">
             {facts.filter(Boolean).join(' · ')}
           </Text>

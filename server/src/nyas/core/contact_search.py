@@ -21,7 +21,7 @@ def normalize_phone_search(search: str) -> str:
 def match_text_or_phone(
     search: str, *columns: SQLColumnExpression[str | None], phone: SQLColumnExpression[str | None]
 ) -> ColumnElement[bool]:
-    """For `columns` of free text, where "10-01-2027" must match as typed. Takes a plain `Search`."""
+    """Match a plain `Search` in `columns` of free text, where "10-01-2027" must stay as typed."""
     return or_(match_text(search, *columns), match_text(normalize_phone_search(search), phone))
 
 
