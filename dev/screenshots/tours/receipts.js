@@ -34,6 +34,9 @@ module.exports = [
       await capture('receipt-trust-errors');
       await fill('Trust name', 'Shri Ram Seva Trust');
       await fill('Registration number', 'E-1234 (Nashik)');
+      await press('We have an approval', 'radio');
+      await page.getByLabel('Section code').scrollIntoViewIfNeeded();
+      await capture('receipt-trust-approval');
       await press('We have no approval', 'radio');
       await server.post('/dev/receipt-sequence/require-confirmation');
       await press('Save and continue');
@@ -125,10 +128,6 @@ module.exports = [
       await capture('donors');
       await press(/श्रीमती राजलक्ष्मी/);
       await capture('donor');
-      await page
-        .getByText('Giving history')
-        .evaluate(heading => heading.scrollIntoView({ block: 'center' }));
-      await capture('donor-history');
       await press(/^Tax year/);
       await page.locator('canvas').waitFor();
       await capture('donor-statement');
@@ -147,17 +146,29 @@ module.exports = [
   },
   {
     name: 'missing-receipts',
-    async run({ press, waitForText, openModule, capture }) {
+    async run({ page, press, waitForText, openModule, capture }) {
       await openModule('Donations');
       await press(/^Period/);
       await press('All time', 'radio');
       await capture('receipts-ledger');
       await press('Missing receipts');
       await capture('receipts-missing');
+      // Holds the sixth request until the progress is captured.
+      let requestCount = 0;
+      let heldRoute;
+      await page.route('**/donations/*/receipt', route => {
+        requestCount += 1;
+        if (requestCount === 6) {
+          heldRoute = route;
+        } else {
+          route.continue();
+        }
+      });
       await press(/^Generate \d+/);
       await press('Issue receipts');
-      await waitForText(/[1-9]\d* of \d+ done/);
+      await waitForText(/^5 of \d+ done/);
       await capture('receipts-progress');
+      await heldRoute.continue();
       await waitForText('No receipts are missing');
       await capture('receipts-done');
     },

@@ -23,9 +23,10 @@ type Props = {
   donation: DonationRead;
   /** The user asked for the receipt when saving, so it is issued at once, without a question. */
   isRequested: boolean;
+  onRequestStart(): void;
 };
 
-export function GenerateReceiptCard({ donation, isRequested }: Props) {
+export function GenerateReceiptCard({ donation, isRequested, onRequestStart }: Props) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { requireReceiptSettings } = useReceiptSetup();
@@ -61,9 +62,10 @@ export function GenerateReceiptCard({ donation, isRequested }: Props) {
 
   useEffect(() => {
     if (isRequested) {
+      onRequestStart();
       start({ isConfirmed: true });
     }
-  }, [isRequested, start]);
+  }, [isRequested, onRequestStart, start]);
 
   return (
     <Card>

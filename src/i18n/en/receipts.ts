@@ -139,7 +139,7 @@ export const receipts = {
       },
       foreignSource: 'Foreign source',
       foreignSourceHint: 'Not an Indian citizen, wherever they live.',
-      incomplete: 'The yearly statement needs this donor’s tax ID and address.',
+      incomplete: 'The yearly statement needs both a tax ID and an address for each donor.',
       addDetails: 'Add the missing details',
       samePerson: 'Is this the same person?',
       history: 'Giving history',

@@ -136,7 +136,7 @@ export const receipts: typeof english = {
       foreignSource: 'विदेशी स्रोत',
       foreignSourceHint: 'भारतीय नागरिक नहीं, चाहे कहीं भी रहते हों।',
       incomplete:
-        'वार्षिक विवरण के लिए इस दानदाता की कर पहचान संख्या और पता चाहिए।',
+        'वार्षिक विवरण के लिए हर दानदाता की कर पहचान संख्या और पता, दोनों चाहिए।',
       addDetails: 'बाक़ी विवरण जोड़ें',
       samePerson: 'क्या ये एक ही व्यक्ति हैं?',
       history: 'दान का इतिहास',
@@ -161,7 +161,7 @@ export const receipts: typeof english = {
       },
       move: {
         action: 'दूसरे दानदाता के नाम करें',
-        title: 'दान का नाम बदलें',
+        title: 'दान स्थानांतरित करें',
         newDonor: '“{{name}}” को नया दानदाता बनाएँ',
         confirmTitle: '{{amount, rupees}} {{name}} के नाम करें?',
         confirmMessage:

@@ -3,6 +3,7 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDonation } from '../../api/donations';
@@ -44,6 +45,9 @@ export function DonationDetailScreen({ route }: StaticScreenProps<Params>) {
   const navigation = useNavigation();
   const { id, generatesReceipt = false } = route.params;
   const query = useDonation(id);
+  // The request holds for one attempt; a later receipt needs the user's confirmation.
+  const [isReceiptRequested, setIsReceiptRequested] = useState(generatesReceipt);
+  const clearRequest = useCallback(() => setIsReceiptRequested(false), []);
   const editable =
     query.data && !query.data.voided && !query.data.receiptNo
       ? query.data
@@ -97,7 +101,7 @@ export function DonationDetailScreen({ route }: StaticScreenProps<Params>) {
             {canGetReceipt(donation) && (
               <GenerateReceiptCard
                 donation={donation}
-                isRequested={generatesReceipt}
+                isRequested={isReceiptRequested} onRequestStart={clearRequest}
               />
             )}
             <DonationFacts donation={donation} />
