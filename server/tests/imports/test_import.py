@@ -1,4 +1,5 @@
 import asyncio
+from urllib.parse import quote
 
 import pytest
 
@@ -184,6 +185,13 @@ async def test_history_lists_only_imports_that_added_rows(admin):
     page = get_json(await admin.get("/imports"))
 
     assert [item["id"] for item in page["items"]] == [first_result["importId"]]
+
+
+async def test_history_decodes_the_file_name_that_a_phone_sends(admin):
+    files = {"file": (quote("दान बही.csv"), build_csv(LEDGER_ROWS))}
+    await admin.post("/donations/import", files=files)
+
+    assert get_json(await admin.get("/imports"))["items"][0]["fileName"] == "दान बही.csv"
 
 
 async def test_void_import_voids_only_its_own_donations(admin):

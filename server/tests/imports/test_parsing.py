@@ -79,6 +79,25 @@ def test_windows_encoding_keeps_accents():
     assert donation.donor.name == "José D’Souza"
 
 
+def test_utf8_that_also_decodes_as_windows_1252_is_read_as_utf8():
+    names = ["₹", "É", "₹", "Ā", "Ram"]
+    content = "\n".join(["Date;Name;Amount", *(f"5/4/26;{name};1" for name in names)]).encode()
+
+    assert [row.donor.name for row in read_donations(content, default_method="cash")] == names
+
+
+def test_fuller_header_further_down_hides_no_rows_above_it():
+    content = build_csv([build_row()[:4], HEADER, build_row()[:4]], header=HEADER[:4])
+
+    assert [row.row_number for row in parse(content).rows] == [2, 4]
+
+
+def test_dated_title_row_above_the_header_is_skipped():
+    content = build_csv([HEADER, build_row()], header=["Printed on", "10/01/2027", "Page 1"])
+
+    assert len(read_donations(content)) == 1
+
+
 def test_workbook_with_date_and_number_cells_gives_the_same_donations(expected_donations):
     rows = [[date.fromisoformat(row[0]), row[1], float(row[2]), *row[3:]] for row in LEDGER_ROWS]
 
@@ -146,6 +165,7 @@ def test_unquoted_lakh_comma_is_refused():
     ("cells", "expected_code"),
     [
         ({"name": "???? ????"}, "unreadable_text"),
+        ({"name": "à¤®à¤¹"}, "unreadable_text"),
         ({"name": "#REF!"}, "unreadable_text"),
         ({"name": "-do-"}, "ditto_mark"),
         ({"name": "x" * 121}, "too_long"),

@@ -15,7 +15,7 @@ PUNCTUATION = re.compile(r"[\s!-/:-@\[-`{-~₹’–—।]+")
 BLANK_MARK = re.compile(r"[-–—.]*|n[./]?a\.?|nil|none|null|not available", re.IGNORECASE)
 DITTO_MARK = re.compile(r"""["”〃]|''|,,|-\s?do\s?-|ditto|same as above""", re.IGNORECASE)
 # What a spreadsheet leaves of a failed formula, or of a script that the encoding lacks.
-UNREADABLE_TEXT = re.compile(r"\?\?|\ufffd|^#[A-Z/0]+[!?]$|^#N/A$|^##+$|^\d\.\d+E\+\d+$")
+UNREADABLE_TEXT = re.compile(r"\?\?|\ufffd|à[¤-²]|^#[A-Z/0]+[!?]$|^#N/A$|^##+$|^\d\.\d+E\+\d+$")
 
 CURRENCY = r"(?:₹|rs\.?|inr|rupees|रु\.?|रू\.?)"
 AMOUNT = re.compile(

@@ -70,12 +70,15 @@ def score_header(row: list[str]) -> tuple[int, int]:
 
 def find_header_index(rows: list[list[str]]) -> int | None:
     """Return the index of the header row, or None if the sheet starts with donations."""
-    candidates = []
-    is_below_donation = False
+    scores_by_index: dict[int, tuple[int, int]] = {}
+    dated_row_count = 0
     for index, row in enumerate(rows[:HEADER_SEARCH_ROW_COUNT]):
-        recognized_count, filled_count = score_header(row)
+        recognized_count, filled_count = score = score_header(row)
         if filled_count > 2 and any(map(has_date_format, row[:MAX_COLUMN_COUNT])):
-            is_below_donation = True
-        elif recognized_count or (filled_count > 1 and not is_below_donation):
-            candidates.append(index)
-    return max(candidates, key=lambda index: score_header(rows[index]), default=None)
+            dated_row_count += 1
+            # One dated row may be a title, such as "Printed on", but not below a known header.
+            if dated_row_count > 1 or any(count for count, _ in scores_by_index.values()):
+                break
+        elif recognized_count or (filled_count > 1 and dated_row_count == 0):
+            scores_by_index[index] = score
+    return max(scores_by_index, key=lambda index: scores_by_index[index], default=None)

@@ -1,5 +1,6 @@
 import asyncio
 from typing import Annotated
+from urllib.parse import unquote
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Request
@@ -36,7 +37,8 @@ async def import_ledger(
     async with receive_upload(request, auth_session) as (file, form):
         options = _parse_options(form)
         content = await file.read()
-    file_name = (file.filename or "").replace("\0", "")[:MAX_FILE_NAME_LENGTH]
+    # React Native percent-encodes the name of a file part.
+    file_name = unquote(file.filename or "").replace("\0", "")[:MAX_FILE_NAME_LENGTH]
     ledger = await asyncio.to_thread(parse_ledger, content, options, now)
     async with context.begin_transaction() as session:
         if dry_run:

@@ -17,6 +17,7 @@ from nyas.imports.errors import LedgerTooLargeError, UnreadableLedgerError
 # The first bytes of a ZIP archive (XLSX, ODS) and of a compound file (XLS, encrypted XLSX).
 WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
 WORKBOOK_TIMEOUT_SECONDS = 120
+# In order of preference: bytes that are valid UTF-8 are often valid Windows-1252 too.
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 DELIMITERS = ",;\t|"
 # The height of an Excel sheet. Empty rows count here, and not in `MAX_ROW_COUNT`.
@@ -59,7 +60,8 @@ def _read_workbook(content: bytes) -> list[Sheet]:
 
 
 def _read_csv(content: bytes) -> Sheet:
-    decoded = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
+    matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1)
+    decoded = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
     if decoded is None or "\0" in (text := str(decoded)):
         raise UnreadableLedgerError("file is neither a workbook nor text in UTF-8 or UTF-16")
     rows: list[list[str]] = []
