@@ -6,7 +6,7 @@ import { useApiQuery } from './hooks';
 export type LinkTargetKind = 'event' | 'post';
 export type LinkTarget = { link: string; title: string; date: string | null };
 
-const SUGGESTION_COUNT = 6;
+const SUGGESTION_COUNT = 20;
 const TARGET_LINK = /^\/(event|post)s\/([0-9a-f-]{36})$/;
 
 async function findEvents(search: string | undefined, signal: AbortSignal) {

@@ -8,7 +8,7 @@ COUNTER_VALUES = {"volunteers": 45, "beneficiaries": 12_400, "funded": 10_00_000
 BIOGRAPHY = """\
 ## Swami Nityabodh
 
-Swamiji was born in 1952 in a village on the Godavari. He taught mathematics in Nashik for
+Swamiji was born in 1952 in a village on the Godavari. He taught mathematics in Nashik for \
 eleven years before he left for Rishikesh, where he studied Vedanta.
 
 ### The trust

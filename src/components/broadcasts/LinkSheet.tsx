@@ -37,6 +37,15 @@ export function LinkSheet({
   const [source, setSource] = useState<(typeof SOURCES)[number]>(initialSource);
   return (
     <Sheet title={t('broadcasts.link.title')} isVisible onClose={onClose}>
+      {link !== '' && (
+        <Button
+          variant="neutral"
+ size="small"
+ icon={icons.X}
+          label={t('broadcasts.link.remove')}
+          onPress={() => onSelect('')}
+        />
+      )}
       <SegmentedControl
         options={SOURCES.map(value => ({
           value,
@@ -52,13 +61,6 @@ export function LinkSheet({
         />
       ) : (
         <TargetList key={source} kind={source} onSelect={onSelect} />
-      )}
-      {link !== '' && (
-        <Button
-          variant="neutral"
-          label={t('broadcasts.link.remove')}
-          onPress={() => onSelect('')}
-        />
       )}
     </Sheet>
   );

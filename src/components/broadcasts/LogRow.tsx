@@ -33,16 +33,15 @@ export function LogRow({
     result === 'missed'
       ? t('broadcasts.log.due', { time: formatDayTime(entry.scheduledAt) })
       : formatTime(entry.sentAt),
-    showsAttempt &&
-      maxAttemptCount &&
-      t('broadcasts.log.attempt', { attemptNumber, maxAttemptCount }),
-    entry.topicLabel,
+    showsAttempt && maxAttemptCount
+      ? t('broadcasts.log.attempt', { attemptNumber, maxAttemptCount })
+      : entry.topicLabel,
   ];
   return (
     <ListRow
       leading={<IconTile {...RESULT_TILES[result]} isRound />}
       title={entry.title}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={facts.join(' · ')}
       onPress={onPress}
     >
       {problem && (

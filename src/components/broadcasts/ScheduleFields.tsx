@@ -1,3 +1,5 @@
+import { isEqual } from 'date-fns/isEqual';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +10,7 @@ import { getSchedule, type ComposeForm } from './composeForm';
 import { NextRunsNote } from './NextRunsNote';
 
 export function ScheduleFields({
-  form: { control },
+  form: { control, clearErrors },
   edited,
 }: {
   form: ComposeForm;
@@ -20,9 +22,13 @@ export function ScheduleFields({
     name: ['sendAt', 'time', 'repeat'],
   });
   const schedule = getSchedule({ sendAt, time, repeat }, edited);
-  const isNewStartInPast =
-    schedule.sendAt !== edited?.sendAt &&
-    new Date(schedule.sendAt) <= getCurrentInstant();
+  const start = new Date(schedule.sendAt);
+  const isNewStart = !edited || !isEqual(start, edited.sendAt);
+  const isNewStartInPast = isNewStart && start <= getCurrentInstant();
+
+  // The refusal of a past start shows at the date, but a later time answers it too.
+  useEffect(() => clearErrors('sendAt'), [time, clearErrors]);
+
   return (
     <>
       <FieldRow>

@@ -112,7 +112,6 @@ async def cancel_broadcast(
     broadcast = await _lock_idle_broadcast(session, broadcast_id, now)
     if broadcast.state is BroadcastState.CANCELLED:
         return
-    _check_is_pending(broadcast)
     await _change_state(
         session, broadcast, "cancelled", BroadcastState.CANCELLED, None, actor=actor, now=now
     )
