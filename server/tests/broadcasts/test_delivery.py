@@ -1,11 +1,13 @@
 import asyncio
-from contextlib import suppress
+from contextlib import asynccontextmanager, suppress
 
 import pytest
 
+from nyas.broadcasts import delivery
 from nyas.broadcasts import sender as sender_module
 from nyas.broadcasts.delivery import send_due_broadcasts
 from nyas.core.context import AppContext
+from nyas.core.errors import DatabaseUnavailableError
 from tests.support.api import RECEIVE_TIMEOUT_SECONDS, get_json
 from tests.support.broadcasts import (
     FIRST_RUN,
@@ -111,6 +113,31 @@ async def test_run_of_a_crashed_process_is_sent_the_next_minute(
     await run_scheduler("2027-01-11 06:01")
 
     assert await list_results(editor) == ["ok"]
+
+
+@pytest.mark.parametrize("is_committed", [False, True])
+async def test_connection_lost_while_recording_a_send_repeats_nothing(
+    editor, context, push_sender, run_scheduler, monkeypatch, is_committed
+):
+    await create_broadcast(editor)
+    begin_transaction = context.begin_transaction
+
+    @asynccontextmanager
+    async def fail_once_after_the_send():
+        async with begin_transaction() as session:
+            yield session
+            if push_sender.sent:
+                monkeypatch.setattr(context, "begin_transaction", begin_transaction)
+                if is_committed:
+                    await session.commit()
+                raise DatabaseUnavailableError("The connection was lost")
+
+    monkeypatch.setattr(context, "begin_transaction", fail_once_after_the_send)
+    monkeypatch.setattr(delivery, "RECORDING_RETRY_SECONDS", 0)
+
+    await run_scheduler(FIRST_RUN, "2027-01-11 06:01")
+
+    assert (len(push_sender.sent), await list_results(editor)) == (1, ["ok"])
 
 
 async def test_outage_of_three_days_logs_one_missed_row(editor, push_sender, run_scheduler):

@@ -10,6 +10,8 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import or_, select
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas.broadcasts.models import Broadcast, BroadcastLog, BroadcastState, DeliveryResult, Topic
@@ -17,6 +19,7 @@ from nyas.broadcasts.schedule import find_next_run
 from nyas.broadcasts.sender import Outcome, send_push
 from nyas.core.context import AppContext
 from nyas.core.database import get_record
+from nyas.core.errors import DatabaseUnavailableError
 from nyas.core.live_events import publish_event
 from nyas.core.middleware import log_exception
 from nyas.core.permissions import Permission
@@ -25,7 +28,8 @@ MAX_ATTEMPT_COUNT = 4
 MAX_LATENESS = timedelta(minutes=60)
 # Longer than a send and its recording can take, and shorter than the scheduler's interval.
 LEASE_DURATION = timedelta(seconds=50)
-MISSED = Outcome(DeliveryResult.MISSED, error="The run was more than 60 minutes late")
+RECORDING_TIMEOUT_SECONDS = 30
+RECORDING_RETRY_SECONDS = 1
 
 
 async def send_due_broadcasts(context: AppContext, broadcast_id: UUID | None = None) -> None:
@@ -52,7 +56,8 @@ async def _lease_due_runs(
             or_(Broadcast.lease_expires_at.is_(None), Broadcast.lease_expires_at <= now),
         )
         .order_by(Broadcast.next_run_at)
-        .with_for_update(skip_locked=True, key_share=True)
+        # A request to send one broadcast waits for its row, or it would go out a minute late.
+        .with_for_update(skip_locked=broadcast_id is None, key_share=True)
     )
     if broadcast_id is not None:
         statement = statement.where(Broadcast.id == broadcast_id)
@@ -71,7 +76,8 @@ async def _skip_missed_runs(
     session: AsyncSession, broadcast: Broadcast, run_at: datetime, now: datetime
 ) -> None:
     """Log one row for all runs that are too late, and move to the first run that is not."""
-    await _add_log_entry(session, broadcast, run_at=run_at, outcome=MISSED, now=now)
+    outcome = Outcome(DeliveryResult.MISSED, error=f"The run was more than {MAX_LATENESS} late")
+    await _add_log_entry(session, broadcast, run_at=run_at, outcome=outcome, now=now)
     cutoff = now - MAX_LATENESS - timedelta.resolution
     next_run_at = find_next_run(send_at=broadcast.send_at, repeat=broadcast.repeat, after=cutoff)
     broadcast.set_next_run(next_run_at)
@@ -81,9 +87,24 @@ async def _skip_missed_runs(
 
 async def _deliver_run(context: AppContext, leased: Broadcast, run_at: datetime) -> None:
     outcome = await send_push(context.adapters.push_sender, leased)
+    # A send that is never recorded is repeated, so the recording outlasts a short outage.
+    async with asyncio.timeout(RECORDING_TIMEOUT_SECONDS):
+        while True:
+            try:
+                return await _record_outcome(context, leased, run_at=run_at, outcome=outcome)
+            except (DBAPIError, PoolTimeoutError, DatabaseUnavailableError):
+                await asyncio.sleep(RECORDING_RETRY_SECONDS)
+
+
+async def _record_outcome(
+    context: AppContext, leased: Broadcast, *, run_at: datetime, outcome: Outcome
+) -> None:
     now = context.get_now()
     async with context.begin_transaction() as session:
         broadcast = await get_record(session, Broadcast, leased.id, for_update=True)
+        # An earlier try may have committed and then lost its connection.
+        if await session.get(BroadcastLog, outcome.id):
+            return
         await _add_log_entry(session, leased, run_at=run_at, outcome=outcome, now=now)
         # After the lease expired, the schedule belongs to whoever took the broadcast over.
         if broadcast.lease_expires_at == leased.lease_expires_at:

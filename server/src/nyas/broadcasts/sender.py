@@ -1,7 +1,8 @@
 """One call of the `PushSender`, with every way that it can end reduced to an `Outcome`."""
 
 import asyncio
-from dataclasses import dataclass
+from dataclasses import dataclass, field
+from uuid import UUID, uuid4
 
 from nyas.broadcasts.models import Broadcast, DeliveryErrorCode, DeliveryResult
 from nyas.core.adapters import PushSender
@@ -16,6 +17,8 @@ class Outcome:
     provider_message_id: str | None = None
     error_code: DeliveryErrorCode | None = None
     error: str | None = None
+    # The id of its log row.
+    id: UUID = field(default_factory=uuid4)
 
 
 async def send_push(push_sender: PushSender | None, broadcast: Broadcast) -> Outcome:
