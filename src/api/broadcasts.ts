@@ -1,23 +1,22 @@
 import { api, type QueryOf } from './client';
 import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
+import { useRecordMutation, useRecordQuery } from './listedRecords';
 import type { BroadcastCreate, BroadcastRead, BroadcastUpdate } from './schema';
-
-const getBroadcastKey = ({ id }: Pick<BroadcastRead, 'id'>) =>
-  ['broadcast', 'detail', id] as const;
 
 export const usePendingBroadcasts = () =>
   usePagedQuery({
-    key: ['broadcast', 'pending'],
+    key: ['broadcast', 'list'],
     changesWith: ['topic'],
     fetchPage: (page, signal) =>
       api.get('/broadcasts', { query: { ...page, pending: true }, signal }),
   });
 
-export const useBroadcast = (id: string) =>
-  useApiQuery(
-    getBroadcastKey({ id }),
+export const useBroadcast = (id: string, listed?: BroadcastRead) =>
+  useRecordQuery(
+    'broadcast',
+    id,
     signal => api.get('/broadcasts/{id}', { path: { id }, signal }),
-    { changesWith: ['topic'] },
+    listed,
   );
 
 export const useBroadcastLog = (filter: QueryOf<'/broadcasts/log'>) =>
@@ -38,25 +37,20 @@ export const useDeliveryStatus = () =>
   );
 
 export const useCreateBroadcast = () =>
-  useApiMutation(
-    'broadcast',
-    (body: BroadcastCreate) => api.post('/broadcasts', { body }),
-    getBroadcastKey,
+  useRecordMutation('broadcast', (body: BroadcastCreate) =>
+    api.post('/broadcasts', { body }),
   );
 
 export const useUpdateBroadcast = () =>
-  useApiMutation(
+  useRecordMutation(
     'broadcast',
     ({ id, ...body }: BroadcastUpdate & { id: string }) =>
       api.patch('/broadcasts/{id}', { path: { id }, body }),
-    getBroadcastKey,
   );
 
 export const useBroadcastAction = (action: 'pause' | 'resume' | 'resend') =>
-  useApiMutation(
-    'broadcast',
-    (id: string) => api.post(`/broadcasts/{id}/${action}`, { path: { id } }),
-    getBroadcastKey,
+  useRecordMutation('broadcast', (id: string) =>
+    api.post(`/broadcasts/{id}/${action}`, { path: { id } }),
   );
 
 export const useDeleteBroadcast = () =>

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   fill,
+  openModule,
   pickDate,
   pickEnum,
   press,
@@ -213,10 +214,11 @@ describe('a failed broadcast', () => {
       await runSchedulerAt(`2027-01-11T06:0${minute}:00+05:30`);
     }
     await server.put('/dev/push', { mode: 'deliver' });
-    await openBroadcasts();
+    await renderApp(editor);
   });
 
   test('has four attempts in the log', async () => {
+    await press('Broadcasts', 'tab');
     await press('Log', 'tab');
 
     expect(await screen.findAllByText(/^Failed .* Try \d of 4/)).toHaveLength(
@@ -224,7 +226,8 @@ describe('a failed broadcast', () => {
     );
   });
 
-  test('can be sent again', async () => {
+  test('can be sent again from the dashboard', async () => {
+    await press('1 broadcast failed');
     await press('Send again');
     await press('Send now');
 
@@ -279,7 +282,8 @@ describe('topics', () => {
   });
 
   test('an unused topic can be deleted', async () => {
-    await openBroadcasts();
+    await renderApp(editor);
+    await openModule('Settings');
     await press('Push topics');
 
     await press('Delete “Daily arti”');

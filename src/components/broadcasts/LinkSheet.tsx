@@ -40,8 +40,8 @@ export function LinkSheet({
       {link !== '' && (
         <Button
           variant="neutral"
- size="small"
- icon={icons.X}
+          size="small"
+          icon={icons.X}
           label={t('broadcasts.link.remove')}
           onPress={() => onSelect('')}
         />

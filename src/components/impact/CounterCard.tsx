@@ -34,6 +34,11 @@ export function CounterCard({
               : t('impact.counters.neverSet')}
           </Text>
         </Column>
+      </Row>
+      <Row justify="space-between" wrap>
+        <Text variant="headline" isNumeric>
+          {key === 'funded' ? formatRupees(value) : formatNumber(value)}
+        </Text>
         <IconButton
           icon={icons.Pencil}
           label={t('impact.counters.edit', { name })}
@@ -41,9 +46,6 @@ export function CounterCard({
           onPress={onEdit}
         />
       </Row>
-      <Text variant="headline" isNumeric>
-        {key === 'funded' ? formatRupees(value) : formatNumber(value)}
-      </Text>
       <CounterHint counter={counter} />
     </Card>
   );

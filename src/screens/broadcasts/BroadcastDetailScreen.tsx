@@ -32,9 +32,9 @@ import { formatDateTime, formatDayTime } from '../../utils/dateFormats';
 
 export function BroadcastDetailScreen({
   route,
-}: StaticScreenProps<{ id: string }>) {
+}: StaticScreenProps<{ id: string; listed?: BroadcastRead }>) {
   const { t } = useTranslation();
-  const query = useBroadcast(route.params.id);
+  const query = useBroadcast(route.params.id, route.params.listed);
   const logQuery = useBroadcastLog({ broadcastId: route.params.id });
   return (
     <Screen

@@ -88,7 +88,10 @@ function ScheduledList({ addAction }: ListProps) {
         <BroadcastCard
           broadcast={broadcast}
           onPress={() =>
-            navigation.navigate('BroadcastDetail', { id: broadcast.id })
+            navigation.navigate('BroadcastDetail', {
+              id: broadcast.id,
+              listed: broadcast,
+            })
           }
         />
       )}

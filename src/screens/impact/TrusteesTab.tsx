@@ -58,7 +58,7 @@ export function TrusteesTab(screenProps: TabScreenProps) {
         query={query}
         onMove={moveItem}
         layout="cards"
-        columnCount={useColumnCount(MIN_CARD_WIDTH * Math.sqrt(fontScale))}
+        columnCount={useColumnCount(MIN_CARD_WIDTH * fontScale)}
         header={
           canReorder ? (
             <Note icon={icons.GripVertical} message={t('reorder.hint')} />
