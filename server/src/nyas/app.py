@@ -15,6 +15,12 @@ from nyas.live.hub import LiveHub
 from nyas.routers import ROUTERS
 from nyas.scheduler import start_scheduler
 
+# `content` keeps an error documented as JSON on a route whose success is a PDF.
+ERROR_RESPONSE = {
+    "model": ErrorResponse,
+    "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorResponse"}}},
+}
+
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = FastAPI(
@@ -22,7 +28,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         version=version("nyas"),
         lifespan=run_background_tasks,
         openapi_url=None,
-        responses={status: {"model": ErrorResponse} for status in ("4XX", "5XX")},
+        responses={"4XX": ERROR_RESPONSE, "5XX": ERROR_RESPONSE},
         generate_unique_id_function=lambda route: route.name,
     )
     app.state.context = AppContext(settings, adapters)

@@ -1,3 +1,4 @@
+import base64
 from datetime import timedelta
 
 from nyas.core.permissions import Role
@@ -56,3 +57,11 @@ async def test_profile_update_cannot_change_the_role(editor):
     response = await editor.patch("/auth/me", json={"role": "super_admin"})
 
     assert get_error(response) == (422, "invalid_input")
+
+
+async def test_unsigned_token_is_refused(admin):
+    _, claims, _ = admin.headers["Authorization"].split(".")
+    header = base64.urlsafe_b64encode(b'{"alg":"none","typ":"JWT"}').decode().rstrip("=")
+    admin.headers["Authorization"] = f"Bearer {header}.{claims}."
+
+    assert (await admin.get("/auth/me")).status_code == 401

@@ -79,3 +79,9 @@ async def test_log_holds_no_token_or_tax_id(admin):
     assert [entry["route"] for entry in entries] == ["/donations", "/donations"]
     assert "AAAPA1234A" not in str(entries)
     assert admin.headers["Authorization"].split()[1] not in str(entries)
+
+
+async def test_response_over_https_has_strict_transport_security(anonymous):
+    response = await anonymous.get("https://test/health")
+
+    assert response.headers["Strict-Transport-Security"] == "max-age=31536000"

@@ -4,6 +4,7 @@ import pytest
 from aiosmtpd.controller import Controller
 
 from nyas.auth.challenges import build_code_message
+from nyas.core import smtp
 from nyas.core.errors import MailUnavailableError
 from nyas.core.smtp import SmtpMailer
 
@@ -55,3 +56,12 @@ async def test_server_without_starttls_receives_nothing(settings, unused_port, s
 async def test_refused_connection_raises_mail_unavailable(settings, unused_port):
     with pytest.raises(MailUnavailableError):
         await send_code(settings, unused_port, "none")
+
+
+async def test_server_that_never_answers_raises_mail_unavailable(settings, monkeypatch):
+    monkeypatch.setattr(smtp, "SMTP_TIMEOUT_SECONDS", 0.1)
+
+    with socket.create_server(("127.0.0.1", 0)) as listener, pytest.raises(MailUnavailableError):
+        await smtp.SmtpMailer(
+            settings.model_copy(update={"smtp_port": listener.getsockname()[1]})
+        ).send(build_code_message("owner@example.org", "123456"))

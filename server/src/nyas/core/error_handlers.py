@@ -1,5 +1,6 @@
 """Turns every exception into the API's one error shape."""
 
+import errno
 from collections.abc import Mapping
 
 from fastapi import FastAPI, Request
@@ -68,6 +69,13 @@ def add_error_handlers(app: FastAPI) -> None:
             413: errors.TooLargeError,
         }.get(error.status_code, errors.InvalidInputError)
         return build_error_response(error_type(error.detail), error.headers)
+
+    @app.exception_handler(OSError)
+    async def handle_os_error(_: Request, error: OSError) -> JSONResponse:
+        # An upload is spooled to the temporary directory, which can fill up too.
+        if error.errno in (errno.ENOSPC, errno.EDQUOT):
+            return build_error_response(errors.StorageUnavailableError(f"{error.strerror}"))
+        raise error
 
     @app.exception_handler(PoolTimeoutError)
     async def handle_pool_timeout(_: Request, error: PoolTimeoutError) -> JSONResponse:

@@ -1,6 +1,7 @@
 """Validated field types that several features accept."""
 
 import datetime as dt
+import re
 import unicodedata
 from typing import Annotated
 
@@ -11,6 +12,8 @@ from pydantic_core import PydanticCustomError
 
 MAX_AMOUNT_PAISE = 10**10
 MIN_YEAR, MAX_YEAR = 1900, 2200
+INDIA_COUNTRY_CODE = 91
+ISO_DATE_PATTERN = re.compile(r"\d{4}-\d\d-\d\d")
 
 
 def convert_blank_to_none(value: object) -> object:
@@ -40,7 +43,17 @@ def normalize_phone(value: str) -> str:
         != phonenumbers.ValidationResult.IS_POSSIBLE
     ):
         raise error
+    # No Indian number starts with 0, and saving one again would strip that digit.
+    if number.italian_leading_zero and number.country_code == INDIA_COUNTRY_CODE:
+        raise error
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+
+
+def refuse_timestamp(value: object) -> object:
+    """Pydantic would read a number, or a text of digits, as a Unix timestamp."""
+    if isinstance(value, dt.date) or (isinstance(value, str) and ISO_DATE_PATTERN.match(value)):
+        return value
+    raise PydanticCustomError("date_parsing", "Must start with a date as YYYY-MM-DD")
 
 
 def check_year(value: dt.date) -> dt.date:
@@ -72,5 +85,5 @@ OptionalEmail = Annotated[Email | None, BlankAsNone]
 OptionalPhone = Annotated[Phone | None, BlankAsNone]
 
 Paise = Annotated[int, Field(strict=True, gt=0, le=MAX_AMOUNT_PAISE)]
-Date = Annotated[dt.date, AfterValidator(check_year)]
-Instant = Annotated[AwareDatetime, AfterValidator(check_year)]
+Date = Annotated[dt.date, BeforeValidator(refuse_timestamp), AfterValidator(check_year)]
+Instant = Annotated[AwareDatetime, BeforeValidator(refuse_timestamp), AfterValidator(check_year)]

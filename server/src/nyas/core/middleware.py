@@ -12,6 +12,7 @@ from nyas.core.errors import InternalError, TooLargeError
 MAX_JSON_BYTES = 1024 * 1024
 MAX_FILE_BYTES = 15 * 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
+HSTS_SECONDS = 365 * 24 * 60 * 60
 UPLOAD_PATHS = ("/media", "/donations/import")
 
 logger = structlog.get_logger()
@@ -59,6 +60,8 @@ class ResponseMiddleware:
                 headers = MutableHeaders(scope=message)
                 headers.setdefault("Cache-Control", "no-store")
                 headers["X-Content-Type-Options"] = "nosniff"
+                if scope["scheme"] == "https":
+                    headers["Strict-Transport-Security"] = f"max-age={HSTS_SECONDS}"
             await send(message)
 
         try:

@@ -1,3 +1,4 @@
+import asyncio
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 
@@ -21,16 +22,17 @@ class SmtpMailer:
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=settings.smtp_sender.email.partition("@")[2])
         try:
-            await aiosmtplib.send(
-                message,
-                hostname=settings.smtp_host,
-                port=settings.smtp_port,
-                username=settings.smtp_username,
-                password=password.get_secret_value() if password else None,
-                use_tls=settings.smtp_security == "tls",
-                # True requires STARTTLS. The default, None, falls back to clear text.
-                start_tls=settings.smtp_security == "starttls",
-                timeout=SMTP_TIMEOUT_SECONDS,
-            )
+            # aiosmtplib's own timeout applies to each command, not to the whole exchange.
+            async with asyncio.timeout(SMTP_TIMEOUT_SECONDS):
+                await aiosmtplib.send(
+                    message,
+                    hostname=settings.smtp_host,
+                    port=settings.smtp_port,
+                    username=settings.smtp_username,
+                    password=password.get_secret_value() if password else None,
+                    use_tls=settings.smtp_security == "tls",
+                    # True requires STARTTLS. The default, None, falls back to clear text.
+                    start_tls=settings.smtp_security == "starttls",
+                )
         except (aiosmtplib.SMTPException, OSError) as error:
             raise MailUnavailableError(f"SMTP delivery failed: {type(error).__name__}") from error

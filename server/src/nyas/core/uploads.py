@@ -13,11 +13,14 @@ from nyas.core.errors import InvalidInputError, TooLargeError
 from nyas.core.middleware import MAX_FILE_BYTES
 
 MAX_TEXT_FIELD_COUNT = 5
+MAX_TEXT_FIELD_BYTES = 10_000
 
 
 def describe_upload(*text_field_names: str) -> dict[str, Any]:
     """Return the `openapi_extra` of a route that takes `file` and these optional text fields."""
-    properties = {name: {"type": "string"} for name in text_field_names}
+    properties: dict[str, object] = {
+        name: {"type": "string", "maxLength": MAX_TEXT_FIELD_BYTES} for name in text_field_names
+    }
     properties["file"] = {"type": "string", "format": "binary"}
     schema = {"type": "object", "properties": properties, "required": ["file"]}
     content = {"multipart/form-data": {"schema": schema}}
@@ -35,7 +38,9 @@ async def receive_upload(
     """
     await session.commit()
     try:
-        async with request.form(max_files=1, max_fields=MAX_TEXT_FIELD_COUNT) as form:
+        async with request.form(
+            max_files=1, max_fields=MAX_TEXT_FIELD_COUNT, max_part_size=MAX_TEXT_FIELD_BYTES
+        ) as form:
             file = form.get("file")
             if not isinstance(file, UploadFile):
                 raise InvalidInputError("file: no file part", fields={"file": "missing"})

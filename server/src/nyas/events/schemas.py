@@ -99,7 +99,7 @@ class CalendarRange(ApiModel):
 
 class OccurrenceQuery(CalendarRange, PageQuery):
     limit: int = Field(default=5000, ge=1, le=5000)
-    cursor: str | None = Field(default=None, pattern=r"^\d{20}_[0-9a-f]{32}_\d{8}$")
+    cursor: str | None = Field(default=None, max_length=62, pattern=r"^\d{20}_[0-9a-f]{32}_\d{8}$")
     event_id: UUID | None = None
     include_cancelled: bool = False
 

@@ -40,7 +40,7 @@ class BioUpdate(PatchBody):
     body: Markdown = UNSET
     photo_key: FileKey | None = None
     version: int | None = Field(
-        default=None, description="The version that was edited. A stale one is refused."
+        default=None, le=10**9, description="The version that was edited. A stale one is refused."
     )
 
 

@@ -23,7 +23,9 @@ def remove_duplicate_tags(tags: list[str]) -> list[str]:
 DraftTitle = Annotated[Text, Field(max_length=200), SingleLine]
 Tag = Annotated[Text, Field(min_length=1, max_length=40), SingleLine]
 Tags = Annotated[list[Tag], Field(max_length=10), AfterValidator(remove_duplicate_tags)]
-Version = Annotated[int, Field(strict=True, ge=1, description="The version that the caller read.")]
+Version = Annotated[
+    int, Field(strict=True, ge=1, le=10**9, description="The version that the caller read.")
+]
 
 
 class PostCreate(CreateBody):
