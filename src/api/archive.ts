@@ -1,8 +1,11 @@
 import { api } from './client';
-import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
-import type { ArchiveItemCreate, ArchiveItemUpdate } from './schema';
-
-const getItemKey = (id: string) => ['archive_item', 'detail', id] as const;
+import { useApiMutation, usePagedQuery } from './hooks';
+import { useRecordMutation, useRecordQuery } from './listedRecords';
+import type {
+  ArchiveItemCreate,
+  ArchiveItemRead,
+  ArchiveItemUpdate,
+} from './schema';
 
 export const useArchiveItems = (search: string | undefined) =>
   usePagedQuery({
@@ -11,9 +14,12 @@ export const useArchiveItems = (search: string | undefined) =>
       api.get('/archive', { query: { ...page, search }, signal }),
   });
 
-export const useArchiveItem = (id: string) =>
-  useApiQuery(getItemKey(id), signal =>
-    api.get('/archive/{id}', { path: { id }, signal }),
+export const useArchiveItem = (listedItem: ArchiveItemRead) =>
+  useRecordQuery(
+    'archive_item',
+    listedItem.id,
+    signal => api.get('/archive/{id}', { path: { id: listedItem.id }, signal }),
+    listedItem,
   );
 
 export const useCreateArchiveItem = () =>
@@ -22,11 +28,10 @@ export const useCreateArchiveItem = () =>
   );
 
 export const useUpdateArchiveItem = () =>
-  useApiMutation(
+  useRecordMutation(
     'archive_item',
     ({ id, ...body }: ArchiveItemUpdate & { id: string }) =>
       api.patch('/archive/{id}', { path: { id }, body }),
-    item => getItemKey(item.id),
   );
 
 export const useDeleteArchiveItem = () =>

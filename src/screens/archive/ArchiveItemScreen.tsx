@@ -27,10 +27,10 @@ import { formatDate } from '../../utils/dateFormats';
 
 export function ArchiveItemScreen({
   route,
-}: StaticScreenProps<{ id: string }>) {
+}: StaticScreenProps<{ item: ArchiveItemRead }>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const query = useArchiveItem(route.params.id);
+  const query = useArchiveItem(route.params.item);
   return (
     <Screen
       title={query.data?.outlet ?? t('archive.item')}

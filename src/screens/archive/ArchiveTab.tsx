@@ -42,7 +42,7 @@ export function ArchiveTab(screenProps: TabScreenProps) {
       }
       title={item.outlet}
       subtitle={formatDate(item.date)}
-      onPress={() => navigation.navigate('ArchiveItem', { id: item.id })}
+      onPress={() => navigation.navigate('ArchiveItem', { item })}
     >
       {item.caption !== '' && (
         <Text variant="caption" color="textBody" numberOfLines={2}>
