@@ -170,7 +170,8 @@ describe('the app of a changed user', () => {
 
     await otherAdmin.patch(`/users/${admin.user.id}`, { role: 'moderator' });
 
-    await waitUntilGone('other@example.org');
+    await screen.findByRole('tab', { name: 'Volunteers' });
+    expect(screen.queryByText('other@example.org')).toBeNull();
     await press('More', 'tab');
     await screen.findByRole('menuitem', { name: 'Volunteers' });
     expect(screen.queryByRole('menuitem', { name: 'Users' })).toBeNull();
