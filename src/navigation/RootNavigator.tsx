@@ -7,15 +7,15 @@ import {
 } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 
+import { UploadProvider } from '../components/media/UploadProvider';
 import { ConfirmProvider } from '../components/ui/ConfirmProvider';
 import { useColors } from '../constants/theme';
+import { DraftsProvider } from '../drafts/DraftsProvider';
 import { ExportProvider } from '../exports/ExportProvider';
 import { WelcomeScreen } from '../screens/signIn/WelcomeScreen';
 import { useAuth } from '../session/AuthProvider';
 import { SessionProvider } from '../session/SessionProvider';
 import { AppStack } from './AppStack';
-import { GalleryProvider } from './routes/gallery';
-import { PostsProvider } from './routes/posts';
 import { SignInStack } from './SignInStack';
 
 const AppNavigation = createStaticNavigation(AppStack);
@@ -48,15 +48,15 @@ export function RootNavigator() {
 // Sheets render in the modal provider, so what their content reads must be provided above it.
 function FeatureProviders({ children }: PropsWithChildren) {
   return (
-    <GalleryProvider>
-      <PostsProvider>
+    <UploadProvider>
+      <DraftsProvider>
         <BottomSheetModalProvider>
           <ConfirmProvider>
             <ExportProvider>{children}</ExportProvider>
           </ConfirmProvider>
         </BottomSheetModalProvider>
-      </PostsProvider>
-    </GalleryProvider>
+      </DraftsProvider>
+    </UploadProvider>
   );
 }
 

@@ -3,16 +3,22 @@ import type { ComponentType } from 'react';
 import { useDashboard } from '../api/dashboard';
 import type { DashboardRead, Permission, Role } from '../api/schema';
 import { icons, type IconComponent } from '../components/ui';
+import { BroadcastsScreen } from '../screens/broadcasts/BroadcastsScreen';
+import { CommentsScreen } from '../screens/comments/CommentsScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { DonationsScreen } from '../screens/donations/DonationsScreen';
+import { EventsScreen } from '../screens/events/EventsScreen';
+import { GalleryScreen } from '../screens/gallery/GalleryScreen';
+import { ImpactScreen } from '../screens/impact/ImpactScreen';
+import { InboxScreen } from '../screens/inbox/InboxScreen';
+import { ArticlesScreen } from '../screens/posts/ArticlesScreen';
+import { NewsScreen } from '../screens/posts/NewsScreen';
+import { RegistrationsScreen } from '../screens/registrations/RegistrationsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { UsersScreen } from '../screens/users/UsersScreen';
+import { VolunteersScreen } from '../screens/volunteers/VolunteersScreen';
 import { useSession } from '../session/AuthProvider';
 import type { ModuleName } from '../utils/useOpenModule';
-import { broadcastModules } from './routes/broadcasts';
-import { eventModules } from './routes/events';
-import { galleryModules } from './routes/gallery';
-import { peopleModules } from './routes/people';
-import { postModules } from './routes/posts';
 
 export type Module = {
   name: ModuleName;
@@ -25,23 +31,24 @@ export type Module = {
   isCountUrgent?: boolean;
 };
 
-const SCREENS: Partial<Record<ModuleName, ComponentType>> = {
-  Dashboard: DashboardScreen,
-  Donations: DonationsScreen,
-  Settings: SettingsScreen,
-  ...broadcastModules,
-  ...eventModules,
-  ...galleryModules,
-  ...peopleModules,
-  ...postModules,
-};
-
-const MODULES: Omit<Module, 'screen'>[] = [
-  { name: 'Dashboard', icon: icons.House },
-  { name: 'Donations', icon: icons.IndianRupee, permissions: ['donations'] },
-  { name: 'Users', icon: icons.Users, group: 'people', permissions: ['users'] },
+const MODULES: Module[] = [
+  { name: 'Dashboard', screen: DashboardScreen, icon: icons.House },
+  {
+    name: 'Donations',
+    screen: DonationsScreen,
+    icon: icons.IndianRupee,
+    permissions: ['donations'],
+  },
+  {
+    name: 'Users',
+    screen: UsersScreen,
+    icon: icons.Users,
+    group: 'people',
+    permissions: ['users'],
+  },
   {
     name: 'Volunteers',
+    screen: VolunteersScreen,
     icon: icons.HandHeart,
     group: 'people',
     permissions: ['volunteers'],
@@ -49,6 +56,7 @@ const MODULES: Omit<Module, 'screen'>[] = [
   },
   {
     name: 'Inbox',
+    screen: InboxScreen,
     icon: icons.Inbox,
     group: 'people',
     permissions: ['inbox'],
@@ -57,6 +65,7 @@ const MODULES: Omit<Module, 'screen'>[] = [
   },
   {
     name: 'Registrations',
+    screen: RegistrationsScreen,
     icon: icons.ClipboardList,
     group: 'people',
     permissions: ['registrations'],
@@ -64,24 +73,28 @@ const MODULES: Omit<Module, 'screen'>[] = [
   },
   {
     name: 'Events',
+    screen: EventsScreen,
     icon: icons.CalendarDays,
     group: 'programmes',
     permissions: ['events'],
   },
   {
     name: 'Broadcasts',
+    screen: BroadcastsScreen,
     icon: icons.Bell,
     group: 'programmes',
     permissions: ['broadcasts'],
   },
   {
     name: 'Articles',
+    screen: ArticlesScreen,
     icon: icons.BookOpen,
     group: 'publishing',
     permissions: ['publishing'],
   },
   {
     name: 'Comments',
+    screen: CommentsScreen,
     icon: icons.MessageSquare,
     group: 'publishing',
     permissions: ['comments'],
@@ -89,24 +102,27 @@ const MODULES: Omit<Module, 'screen'>[] = [
   },
   {
     name: 'News',
+    screen: NewsScreen,
     icon: icons.Newspaper,
     group: 'publishing',
     permissions: ['publishing'],
   },
   {
     name: 'Gallery',
+    screen: GalleryScreen,
     icon: icons.Images,
     group: 'publishing',
     permissions: ['publishing'],
   },
   {
     name: 'Impact',
+    screen: ImpactScreen,
     icon: icons.Sparkles,
     group: 'publishing',
     permissions: ['impact_counters', 'publishing', 'testimonials'],
     getCount: dashboard => dashboard.pendingTestimonials,
   },
-  { name: 'Settings', icon: icons.Settings },
+  { name: 'Settings', screen: SettingsScreen, icon: icons.Settings },
 ];
 
 /** The role's busiest modules, which the tab bar shows between Home and More. */
@@ -125,10 +141,7 @@ export function useModules(): Module[] {
       module.permissions?.some(permission =>
         permissions.includes(permission),
       ) ?? true,
-  ).flatMap(module => {
-    const screen = SCREENS[module.name];
-    return screen ? [{ ...module, screen }] : [];
-  });
+  );
 }
 
 /** Returns the function that gives the number of entries waiting in a module. */

@@ -26,6 +26,7 @@ export function Tabs<T>({ tabs, value, onChange }: Props<T>) {
       <ScrollView
         ref={scrollView}
         horizontal
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
       >

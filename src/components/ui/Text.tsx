@@ -31,6 +31,10 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      // Unlike View, Text does not map aria-live.
+      accessibilityLiveRegion={
+        props['aria-live'] === 'polite' ? 'polite' : undefined
+      }
       maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? 2}
       style={[
         styles.base,

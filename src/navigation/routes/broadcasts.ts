@@ -1,18 +1,11 @@
 import { BroadcastDetailScreen } from '../../screens/broadcasts/BroadcastDetailScreen';
 import { BroadcastFormScreen } from '../../screens/broadcasts/BroadcastFormScreen';
-import { BroadcastsScreen } from '../../screens/broadcasts/BroadcastsScreen';
 import { TopicFormScreen } from '../../screens/broadcasts/TopicFormScreen';
 import { TopicsScreen } from '../../screens/broadcasts/TopicsScreen';
 import { BioFormScreen } from '../../screens/impact/BioFormScreen';
 import { CounterFormScreen } from '../../screens/impact/CounterFormScreen';
-import { ImpactScreen } from '../../screens/impact/ImpactScreen';
 import { TestimonialFormScreen } from '../../screens/impact/TestimonialFormScreen';
 import { TrusteeFormScreen } from '../../screens/impact/TrusteeFormScreen';
-
-export const broadcastModules = {
-  Broadcasts: BroadcastsScreen,
-  Impact: ImpactScreen,
-};
 
 export const broadcastScreens = {
   BioForm: BioFormScreen,

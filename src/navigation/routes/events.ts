@@ -1,10 +1,7 @@
 import { AttendeeTableScreen } from '../../screens/events/AttendeeTableScreen';
 import { EventDetailScreen } from '../../screens/events/EventDetailScreen';
 import { EventFormScreen } from '../../screens/events/EventFormScreen';
-import { EventsScreen } from '../../screens/events/EventsScreen';
 import { RsvpFormScreen } from '../../screens/events/RsvpFormScreen';
-
-export const eventModules = { Events: EventsScreen };
 
 export const eventScreens = {
   AttendeeTable: AttendeeTableScreen,

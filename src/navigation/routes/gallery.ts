@@ -2,14 +2,9 @@ import { ArchiveFormScreen } from '../../screens/archive/ArchiveFormScreen';
 import { ArchiveItemScreen } from '../../screens/archive/ArchiveItemScreen';
 import { AlbumFormScreen } from '../../screens/gallery/AlbumFormScreen';
 import { AlbumScreen } from '../../screens/gallery/AlbumScreen';
-import { GalleryScreen } from '../../screens/gallery/GalleryScreen';
 import { PhotoScreen } from '../../screens/gallery/PhotoScreen';
 import { VideoFormScreen } from '../../screens/gallery/VideoFormScreen';
 import { VideoScreen } from '../../screens/gallery/VideoScreen';
-
-export { UploadProvider as GalleryProvider } from '../../components/media/UploadProvider';
-
-export const galleryModules = { Gallery: GalleryScreen };
 
 export const galleryScreens = {
   Album: AlbumScreen,
