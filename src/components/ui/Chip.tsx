@@ -23,7 +23,7 @@ export function Chip({ label, isSelected, trailingIcon, ...props }: ChipProps) {
   return (
     <Touchable aria-label={label} style={styles.target} {...props}>
       <View style={[styles.chip, isSelected && styles.selected]}>
-        <Text variant="small" weight="medium" color={color} numberOfLines={1}>
+        <Text variant="small" weight="medium" color={color} numberOfLines={2}>
           {label}
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} size={16} color={color} />}

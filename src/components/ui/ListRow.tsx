@@ -38,18 +38,20 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <Column grow>
-        <Text weight="medium" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="small" color="textSecondary" numberOfLines={2}>
-            {subtitle}
+      <View style={styles.body}>
+        <Column style={styles.titles}>
+          <Text weight="medium" numberOfLines={2}>
+            {title}
           </Text>
-        ) : null}
-        {children}
-      </Column>
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+          {subtitle ? (
+            <Text variant="small" color="textSecondary" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
+        </Column>
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
+      </View>
     </>
   );
   return (
@@ -117,7 +119,17 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   content: { ...rowLayout, flex: 1 },
   action: rowLayout,
-  trailing: { alignItems: 'flex-end', maxWidth: '45%' },
+  // Large text moves `trailing` under the titles instead of squeezing them.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 128 },
+  trailing: { alignItems: 'flex-end', maxWidth: '100%' },
   actions: {
     flexDirection: 'row',
     alignItems: 'center',
