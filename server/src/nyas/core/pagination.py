@@ -1,14 +1,14 @@
 """Keyset paging. A cursor holds the sort key of the previous page's last row."""
 
 import base64
-from collections.abc import Sequence
-from functools import cache
+from collections.abc import Mapping, Sequence
+from functools import cache, lru_cache
 from types import GenericAlias
 from typing import Any, Generic
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import literal, tuple_
+from sqlalchemy import Integer, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
@@ -37,19 +37,16 @@ async def fetch_page(
     query: PageQuery,
     sort_key: SortKey,
     descending: bool,
+    parameters: Mapping[str, object] | None = None,
 ) -> Page[SchemaT]:
     """Run `statement` for one page. The columns of `sort_key` are not null and jointly unique."""
+    statement = _select_page(statement, tuple(sort_key), descending, query.cursor is not None)
+    parameters = {**(parameters or {}), "page_limit": query.limit + 1}
     if query.cursor is not None:
-        key, last_key = tuple_(*sort_key), tuple_(*_decode_cursor(query.cursor, sort_key))
-        statement = statement.where(key < last_key if descending else key > last_key)
-    statement = (
-        statement.add_columns(*(column.label(None) for column in sort_key))
-        .order_by(*(column.desc() if descending else column for column in sort_key))
-        .limit(query.limit + 1)
-    )
+        parameters |= _decode_cursor(query.cursor, sort_key)
     # The connection returns plain rows, a third faster than the session, but does not autoflush.
     await session.flush()
-    result = await (await session.connection()).execute(statement)
+    result = await (await session.connection()).execute(statement, parameters)
     field_names = list(result.keys())[: -len(sort_key)]
     rows = result.all()
 
@@ -64,6 +61,27 @@ async def fetch_page(
     )
 
 
+@lru_cache(maxsize=256)
+def _select_page(
+    statement: AnySelect, sort_key: SortKey, descending: bool, has_cursor: bool
+) -> AnySelect:
+    """Cached by the identity of `statement`, so that a constant one is extended only once."""
+    if has_cursor:
+        key = tuple_(*sort_key)
+        last_key = tuple_(
+            *(
+                bindparam(f"cursor_{index}", type_=column.type)
+                for index, column in enumerate(sort_key)
+            )
+        )
+        statement = statement.where(key < last_key if descending else key > last_key)
+    return (
+        statement.add_columns(*(column.label(None) for column in sort_key))
+        .order_by(*(column.desc() if descending else column for column in sort_key))
+        .limit(bindparam("page_limit", type_=Integer))
+    )
+
+
 @cache
 def _get_adapter(value_type: Any) -> TypeAdapter[Any]:
     return TypeAdapter(value_type)
@@ -73,13 +91,13 @@ def _encode_cursor(values: Sequence[object]) -> str:
     return base64.urlsafe_b64encode(to_json(tuple(values))).decode()
 
 
-def _decode_cursor(cursor: str, sort_key: SortKey) -> list[Any]:
+def _decode_cursor(cursor: str, sort_key: SortKey) -> dict[str, object]:
     try:
         values = from_json(base64.urlsafe_b64decode(cursor))
-        return [
-            literal(_get_adapter(column.type.python_type).validate_python(value), column.type)
-            for column, value in zip(sort_key, values, strict=True)
-        ]
+        return {
+            f"cursor_{index}": _get_adapter(column.type.python_type).validate_python(value)
+            for index, (column, value) in enumerate(zip(sort_key, values, strict=True))
+        }
     except (ValueError, TypeError) as error:
         raise InvalidInputError(
             "cursor is not a nextCursor of this list", fields={"cursor": "invalid_cursor"}

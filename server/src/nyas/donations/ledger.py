@@ -1,26 +1,26 @@
 """Reads the ledger: pages of donations, and the totals of a filter."""
 
+from collections.abc import Mapping
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, func, literal, select
+from sqlalchemy import bindparam, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas.auth.models import User
 from nyas.campaigns.models import Campaign, CampaignTotal
 from nyas.core.database import AnySelect, fetch_one, select_fields
 from nyas.core.pagination import fetch_page
+from nyas.donations import filters
 from nyas.donations.models import DailyTotal, Donation
 from nyas.donations.schemas import (
-    DonationFilter,
     DonationPage,
     DonationQuery,
     DonationRead,
     DonationTotals,
 )
-from nyas.donations.search import SearchMatches, find_matches
 from nyas.donors.models import Donor, DonorTotal
 
-FILTER_FIELDS = tuple(DonationFilter.model_fields)
 SELECT_DONATIONS = (
     select_fields(
         Donation,
@@ -38,10 +38,6 @@ SELECT_DONATIONS = (
 )
 SELECT_DONATION = SELECT_DONATIONS.where(Donation.id == bindparam("id"))
 SUM_DONATIONS = select(func.count(), func.sum(Donation.amount)).where(~Donation.voided)
-SUM_DAILY_TOTALS, SUM_CAMPAIGN_TOTALS, SUM_DONOR_TOTALS = (
-    select(func.sum(table.donation_count), func.sum(table.total_amount))
-    for table in (DailyTotal, CampaignTotal, DonorTotal)
-)
 
 
 async def get_donation(session: AsyncSession, donation_id: UUID) -> DonationRead:
@@ -49,66 +45,51 @@ async def get_donation(session: AsyncSession, donation_id: UUID) -> DonationRead
 
 
 async def list_donations(session: AsyncSession, query: DonationQuery) -> DonationPage:
-    matches = await find_matches(session, query.search)
-    conditions = build_conditions(query, matches)
+    parameters = await filters.resolve_filter(session, query)
+    parameter_names = frozenset(parameters)
     page = await fetch_page(
         session,
-        SELECT_DONATIONS.where(*conditions),
+        _select_rows(parameter_names),
         DonationRead,
         query=query,
         sort_key=[Donation.date, Donation.entry_number],
         descending=True,
+        parameters=parameters,
     )
     totals = None
     if query.cursor is None:
-        statement = _select_stored_totals(query, matches)
-        totals = await fetch_totals(
-            session, SUM_DONATIONS.where(*conditions) if statement is None else statement
-        )
+        totals = await fetch_totals(session, _select_totals(parameter_names), parameters)
     return DonationPage(items=page.items, next_cursor=page.next_cursor, totals=totals)
 
 
-async def fetch_totals(session: AsyncSession, statement: AnySelect) -> DonationTotals:
+async def fetch_totals(
+    session: AsyncSession, statement: AnySelect, parameters: Mapping[str, object]
+) -> DonationTotals:
     connection = await session.connection()
-    donation_count, total_amount = (await connection.execute(statement)).one()
+    donation_count, total_amount = (await connection.execute(statement, parameters)).one()
     return DonationTotals(donation_count=donation_count or 0, total_amount=total_amount or 0)
 
 
-def build_conditions(
-    ledger_filter: DonationFilter, matches: SearchMatches | None
-) -> list[ColumnElement[bool]]:
-    conditions = _build_day_conditions(Donation, ledger_filter)
-    if ledger_filter.campaign_id:
-        conditions.append(Donation.campaign_id == ledger_filter.campaign_id)
-    if ledger_filter.donor_id:
-        conditions.append(Donation.donor_id == ledger_filter.donor_id)
-    if matches:
-        conditions.append(matches.match_donations())
-    return conditions
+# Building a statement costs as much as running it, so each combination of filters is built once.
+@cache
+def _select_rows(parameter_names: frozenset[str]) -> AnySelect:
+    return SELECT_DONATIONS.where(*filters.build_conditions(parameter_names))
 
 
-def _select_stored_totals(
-    ledger_filter: DonationFilter, matches: SearchMatches | None
-) -> AnySelect | None:
-    """Select the filter's totals from a totals table, or return None if none has its dimensions."""
-    used_fields = {name for name in FILTER_FIELDS if getattr(ledger_filter, name)}
-    if used_fields <= {"date_from", "date_to", "method"}:
-        return SUM_DAILY_TOTALS.where(*_build_day_conditions(DailyTotal, ledger_filter))
-    if used_fields == {"campaign_id"}:
-        return SUM_CAMPAIGN_TOTALS.where(CampaignTotal.campaign_id == ledger_filter.campaign_id)
-    if used_fields == {"search"} and matches and not matches.has_references:
-        return SUM_DONOR_TOTALS.where(matches.match_donors(DonorTotal.donor_id))
-    return None
+@cache
+def _select_totals(parameter_names: frozenset[str]) -> AnySelect:
+    """Read a totals table if one has the filter's dimensions, and sum the donations otherwise."""
+    if parameter_names <= {"date_from", "date_to", "method"}:
+        conditions = filters.build_day_conditions(DailyTotal, parameter_names)
+        return _sum_totals(DailyTotal).where(*conditions)
+    if parameter_names == {"campaign_id"}:
+        return _sum_totals(CampaignTotal).where(
+            CampaignTotal.campaign_id == bindparam("campaign_id")
+        )
+    if parameter_names == {"donor_ids"}:
+        return _sum_totals(DonorTotal).where(DonorTotal.donor_id == filters.ANY_MATCHED_DONOR)
+    return SUM_DONATIONS.where(*filters.build_conditions(parameter_names))
 
 
-def _build_day_conditions(
-    table: type[Donation] | type[DailyTotal], ledger_filter: DonationFilter
-) -> list[ColumnElement[bool]]:
-    conditions = []
-    if ledger_filter.date_from:
-        conditions.append(table.date >= ledger_filter.date_from)
-    if ledger_filter.date_to:
-        conditions.append(table.date <= ledger_filter.date_to)
-    if ledger_filter.method:
-        conditions.append(table.method == ledger_filter.method)
-    return conditions
+def _sum_totals(table: type[DailyTotal | CampaignTotal | DonorTotal]) -> AnySelect:
+    return select(func.sum(table.donation_count), func.sum(table.total_amount))

@@ -10,12 +10,11 @@ from nyas.core.database import get_record
 from nyas.core.pagination import fetch_page
 from nyas.core.permissions import Actor
 from nyas.core.storage import FileStorage
-from nyas.donations import ledger
+from nyas.donations import filters, ledger
 from nyas.donations.document_rows import build_donation_rows, build_donor_rows
 from nyas.donations.errors import DonationBoxHasNoReceiptError, DonationHasPaperReceiptError
 from nyas.donations.models import Donation, PaymentMethod
 from nyas.donations.schemas import DonationPage, DonationQuery, DonationRead
-from nyas.donations.search import find_matches
 from nyas.donations.service import lock_unvoided_donation, record_change
 from nyas.donors.models import Donor
 from nyas.receipts.issuing import ReceiptSubject, issue_receipt
@@ -30,8 +29,8 @@ LACKS_RECEIPT = (
 
 async def list_missing_receipts(session: AsyncSession, query: DonationQuery) -> DonationPage:
     """List the filter's donations that can get a receipt, oldest first, as they are numbered."""
-    matches = await find_matches(session, query.search)
-    conditions = [*ledger.build_conditions(query, matches), *LACKS_RECEIPT]
+    parameters = await filters.resolve_filter(session, query)
+    conditions = [*filters.build_conditions(parameters), *LACKS_RECEIPT]
     page = await fetch_page(
         session,
         ledger.SELECT_DONATIONS.where(*conditions),
@@ -39,10 +38,13 @@ async def list_missing_receipts(session: AsyncSession, query: DonationQuery) -> 
         query=query,
         sort_key=[Donation.date, Donation.entry_number],
         descending=False,
+        parameters=parameters,
     )
     totals = None
     if query.cursor is None:
-        totals = await ledger.fetch_totals(session, ledger.SUM_DONATIONS.where(*conditions))
+        totals = await ledger.fetch_totals(
+            session, ledger.SUM_DONATIONS.where(*conditions), parameters
+        )
     return DonationPage(items=page.items, next_cursor=page.next_cursor, totals=totals)
 
 
