@@ -15,8 +15,8 @@ jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
 global.WebSocket = require('../../node_modules/ws/index.js');
 
 // Libraries choose APIs by React Native's version, which the preset reports as 1000.0.0.
-const [major, minor, patch] = require('react-native/package.json')
-  .version.split('.')
+const [major, minor, patch] = require('../../package.json')
+  .dependencies['react-native'].split('.')
   .map(Number);
 require('react-native').NativeModules.PlatformConstants.getConstants = () => ({
   reactNativeVersion: { major, minor, patch },

@@ -20,6 +20,8 @@ type Props = PropsWithChildren<{
   tabs?: ReactNode;
   /** "surface" under full-width rows and forms, "background" under cards. */
   fill?: 'surface' | 'background';
+  /** Replaces the offline banner's text on a screen that works offline. */
+  offlineMessage?: string;
 }>;
 
 /** What a module hands to each of its tabs, which adds its own actions and body. */
@@ -32,6 +34,7 @@ export function Screen({
   actions,
   tabs,
   fill = 'background',
+  offlineMessage,
   children,
 }: Props) {
   const { t } = useTranslation();
@@ -74,7 +77,7 @@ export function Screen({
         </Text>
         {actions}
       </View>
-      <OfflineBanner />
+      <OfflineBanner message={offlineMessage} />
       {tabs}
       <View style={[styles.body, styles[fill]]}>{children}</View>
     </View>
