@@ -85,7 +85,9 @@ async function dropTile() {
 test('a 500-photo album loads only thumbnails near the viewport', async context => {
   const imageUrls = await openAlbum();
 
-  context.diagnostic(`${imageUrls.length} image requests`);
+  context.diagnostic(
+    `${imageUrls.length} requests for ${new Set(imageUrls).size} images`,
+  );
   assert.ok(imageUrls.length <= MAX_LOADED_THUMBNAIL_COUNT);
   assert.ok(imageUrls.every(url => url.endsWith('size=thumbnail')));
 });
@@ -110,6 +112,16 @@ test('a dragged photo is saved at the index where it is dropped', async () => {
     first,
     ...others,
   ]);
+});
+
+test('dropping a photo does not open it', async () => {
+  await openAlbum();
+
+  await liftTile(1);
+  await app.page.mouse.up();
+  await findTile(2).click();
+
+  await assert.doesNotReject(app.find('heading', 'Photo 2 of 500').waitFor());
 });
 
 test('dragging to the bottom edge scrolls to later photos', async () => {

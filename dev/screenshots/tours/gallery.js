@@ -35,8 +35,8 @@ module.exports = [
       await capture('gallery-album');
       await find('button', 'Photo 2 of 11').hover();
       await page.mouse.down();
-      await capture('gallery-album-held');
-      await page.mouse.move(270, 430, { steps: 5 });
+      await page.getByTestId('dragged-item').waitFor();
+      await page.mouse.move(270, 290, { steps: 5 });
       await capture('gallery-album-drag');
       await page.mouse.up();
       await press('Photo 3 of 11');

@@ -168,3 +168,10 @@ async def test_added_photo_is_announced_live(editor, album, live_url):
         await add_photo(editor, album)
 
         assert await receive_event(socket) == {"type": "album.updated", "id": album["id"]}
+
+
+async def test_public_reads_are_rate_limited(anonymous, settings, monkeypatch):
+    monkeypatch.setattr(settings, "public_requests_per_minute", 1)
+    await anonymous.get("/public/albums")
+
+    assert get_error(await anonymous.get("/public/albums")) == (429, "rate_limited")

@@ -115,8 +115,13 @@ export function ZoomableImage({
         <View collapsable={false} style={styles.frame}>
           <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
             {/* The cached thumbnail shows while the full image loads, and offline. */}
-            <MediaImage {...imageProps} label={label} />
-            <MediaImage {...imageProps} size="full" placeholderIcon={null} />
+            <MediaImage {...imageProps} />
+            <MediaImage
+              {...imageProps}
+              size="full"
+              label={label}
+              placeholderIcon={null}
+            />
           </Animated.View>
         </View>
       </GestureDetector>

@@ -121,6 +121,19 @@ export function ReorderableList<Item extends Identified>({
     ],
   }));
 
+  function renderCell(item: Item) {
+    const isDragged = item.id === drag?.item.id;
+    // The key remounts the dragged item, so that releasing it does not also press it.
+    return (
+      <View
+        key={String(isDragged)}
+        style={[styles.cell, isDragged && styles.gap]}
+      >
+        {renderItem(item)}
+      </View>
+    );
+  }
+
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
@@ -133,13 +146,7 @@ export function ReorderableList<Item extends Identified>({
           listRef={listRef}
           query={{ ...query, data: items }}
           getKey={item => item.id}
-          renderItem={item => (
-            <View
-              style={[styles.cell, item.id === drag?.item.id && styles.gap]}
-            >
-              {renderItem(item)}
-            </View>
-          )}
+          renderItem={renderCell}
         />
         {drag && (
           <View aria-hidden style={StyleSheet.absoluteFill}>
