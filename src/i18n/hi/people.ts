@@ -161,8 +161,8 @@ export const people: typeof english = {
         clinic: 'स्वास्थ्य शिविर',
       },
       statuses: {
-        new: 'नए',
-        confirmed: 'पक्के',
+        new: 'नया',
+        confirmed: 'पक्का',
         waitlisted: 'प्रतीक्षा में',
         cancelled: 'रद्द',
       },
