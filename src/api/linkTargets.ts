@@ -12,6 +12,9 @@ const TARGET_LINK = /^\/(event|post)s\/([0-9a-f-]{36})$/;
 async function findEvents(search: string | undefined, signal: AbortSignal) {
   const query = { search, upcoming: true, limit: SUGGESTION_COUNT };
   const { items } = await api.get('/events', { query, signal });
+  items.sort((first, second) =>
+    first.currentOccurrenceDate.localeCompare(second.currentOccurrenceDate),
+  );
   return items.map<LinkTarget>(event => ({
     link: `/events/${event.id}`,
     title: event.title,

@@ -158,6 +158,31 @@ describe('composing', () => {
 });
 
 describe('managing', () => {
+  test('a sent broadcast starts a new one with its text', async () => {
+    await createBroadcast(editor, { sendAt: null });
+    await openBroadcasts();
+    await press('Log', 'tab');
+    await press(/^Morning darshan/);
+
+    await press('Use for a new broadcast');
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue(
+      'Arti begins at 6.',
+    );
+  });
+
+  test('a missed run is explained in the log', async () => {
+    await createBroadcast(editor, { repeat: 'daily' });
+    await runSchedulerAt('2027-01-13T14:00:00+05:30');
+    await openBroadcasts();
+
+    await press('Log', 'tab');
+
+    expect(
+      await screen.findByText('Missed · Due: 11 Jan, 6:00 am · Daily arti'),
+    ).toBeOnTheScreen();
+  });
+
   test('editing the text keeps a monthly series on the 31st', async () => {
     const sendAt = '2027-01-31T06:00:00+05:30';
     const { id } = await createBroadcast(editor, { sendAt, repeat: 'monthly' });
@@ -273,6 +298,24 @@ describe('topics', () => {
 
     const { items } = await editor.get('/topics');
     expect(items.map(topic => topic.key)).toContain('seva-volunteering');
+  });
+
+  test('the first topic is created from the compose form and chosen', async () => {
+    const [topic] = (await editor.get('/topics')).items;
+    await editor.delete(`/topics/${topic.id}`);
+    await openBroadcasts();
+    await press('New broadcast');
+    await fill('Title', 'Holi');
+    await fill('Message', 'Colours at 9.');
+
+    await press('Topic: Choose');
+    await press('New topic');
+    await fill('Name', 'Festivals');
+    await press('Save');
+    await screen.findByRole('button', { name: 'Topic: Festivals' });
+    await sendNow();
+
+    expect(await screen.findByText('Sent to “Festivals”')).toBeOnTheScreen();
   });
 
   test('a Hindi name asks for a key', async () => {
