@@ -1,4 +1,5 @@
 // The libraries' native sides are replaced by the results that their documentation describes.
+import { Buffer } from 'node:buffer';
 import NetInfo from '@react-native-community/netinfo';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import BlobUtil from 'react-native-blob-util';
@@ -110,6 +111,16 @@ describe('files', () => {
     );
 
     expect(path).toBe('/cache/documents/..-TR-2027-1.pdf');
+  });
+
+  test('a byte order mark reaches the native module as bytes', async () => {
+    const { path } = await files.writeText('ledger.csv', '\ufeff');
+
+    expect(BlobUtil.fs.writeFile).toHaveBeenLastCalledWith(
+      path,
+      Buffer.from([0xef, 0xbb, 0xbf]).toString('base64'),
+      'base64',
+    );
   });
 
   test('a cancelled share resolves', async () => {

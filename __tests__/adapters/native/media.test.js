@@ -1,7 +1,8 @@
 import FastImage from '@d11/react-native-fast-image';
-import { pick } from '@react-native-documents/picker';
+import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { render, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
 
@@ -22,7 +23,22 @@ jest.mock('@react-native-documents/picker', () => ({
     '../../../node_modules/@react-native-documents/picker/src/fileTypes',
   ),
   pick: jest.fn(),
+  keepLocalCopy: jest.fn(async () => [
+    { status: 'success', localUri: 'file:///cache/1/copy' },
+  ]),
 }));
+jest.mock('react-native-blob-util', () => ({
+  fs: {
+    dirs: { CacheDir: '/cache' },
+    exists: jest.fn(),
+    mkdir: jest.fn(),
+    mv: jest.fn(),
+  },
+}));
+jest.mock('react-native-print', () => ({}));
+jest.mock('react-native-quick-base64', () => ({}));
+jest.mock('react-native-quick-crypto', () => ({}));
+jest.mock('react-native-share', () => ({}));
 jest.mock('@d11/react-native-fast-image', () => {
   const { View } = require('react-native');
   return Object.assign(props => <View testID="image" {...props} />, {
@@ -104,7 +120,32 @@ describe('document picker', () => {
 
     expect(await filePicker.pickDocument('scan')).toEqual({
       status: 'picked',
-      files: [{ uri: 'content://1', name: 'document', mime: null, size: null }],
+      files: [
+        { uri: expect.any(String), name: 'document', mime: null, size: null },
+      ],
+    });
+  });
+
+  test('a picked document is copied to the documents directory', async () => {
+    pick.mockResolvedValue([{ uri: 'file:///tmp/Inbox/ledger.csv' }]);
+
+    const { files } = await filePicker.pickDocument('spreadsheet');
+
+    expect(files[0].uri).toMatch(/^file:\/\/\/cache\/documents\//);
+    expect(BlobUtil.fs.mv).toHaveBeenCalledWith(
+      '/cache/1/copy',
+      files[0].uri.replace('file://', ''),
+    );
+  });
+
+  test('a document that cannot be copied is a failed pick', async () => {
+    pick.mockResolvedValue([{ uri: 'content://1' }]);
+    keepLocalCopy.mockResolvedValueOnce([
+      { status: 'error', copyError: 'No space left' },
+    ]);
+
+    expect(await filePicker.pickDocument('spreadsheet')).toEqual({
+      status: 'failed',
     });
   });
 

@@ -1,6 +1,7 @@
 import {
   errorCodes,
   isErrorWithCode,
+  keepLocalCopy,
   pick,
   types,
 } from '@react-native-documents/picker';
@@ -12,8 +13,10 @@ import {
   type ImagePickerResponse,
 } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+import { v4 as generateId } from 'uuid';
 
 import type { FilePicker, PickedFile, PickResult } from '../mediaTypes';
+import { moveToDocuments } from './files';
 
 // Both maxima and a quality under 1 make the picker re-encode, which converts HEIC to JPEG.
 const IMAGE_OPTIONS = {
@@ -58,6 +61,20 @@ function convertResponse(response: ImagePickerResponse): PickResult {
   return files.length > 0 ? { status: 'picked', files } : { status: 'failed' };
 }
 
+// iOS deletes a picked document after about a minute, and an import uploads it at each step.
+async function copyDocument(uri: string): Promise<string> {
+  const fileName = generateId();
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`Cannot copy ${uri}: ${copy.copyError}`);
+  }
+  const copyPath = decodeURIComponent(copy.localUri.replace('file://', ''));
+  return `file://${await moveToDocuments(copyPath, fileName)}`;
+}
+
 export const filePicker: FilePicker = {
   async pickImages(maxCount) {
     return convertResponse(
@@ -82,7 +99,12 @@ export const filePicker: FilePicker = {
       const [{ uri, name, type, size }] = await pick({
         type: DOCUMENT_TYPES[kind],
       });
-      const file = { uri, name: name ?? 'document', mime: type, size };
+      const file = {
+        uri: await copyDocument(uri),
+        name: name ?? 'document',
+        mime: type,
+        size,
+      };
       return { status: 'picked', files: [file] };
     } catch (error) {
       const isCancelled =
