@@ -11,7 +11,13 @@ import {
   type PropsWithChildren,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  Platform,
+  View,
+} from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -55,19 +61,25 @@ function OpenSheet({
   });
 
   useEffect(() => {
+    const sheet = modal.current;
     isMounted.current = true;
     Keyboard.dismiss();
-    modal.current?.present();
+    sheet?.present();
     const backSubscription =
       Platform.OS === 'android'
         ? BackHandler.addEventListener('hardwareBackPress', () => handleBack())
         : null;
-    // On unmount the modal animates out by itself, and then reports a dismissal.
     return () => {
       isMounted.current = false;
       backSubscription?.remove();
+      // Without this, a modal that unmounts before its opening animation starts stays open.
+      sheet?.dismiss();
     };
   }, []);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   const paddingBottom = Math.max(insets.bottom, keyboardHeight) + spacing.lg;
   return (
@@ -77,6 +89,7 @@ function OpenSheet({
       accessible={false}
       topInset={insets.top + spacing.xl}
       onDismiss={() => isMounted.current && onClose()}
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
@@ -108,6 +121,16 @@ function OpenSheet({
   );
 }
 
+// VoiceOver skips only the siblings of a modal view, and the screen is a sibling of this one.
+// View does not map aria-modal to the native property.
+function ModalContainer({ children }: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal style={useStyles().container}>
+      {children}
+    </View>
+  );
+}
+
 function Backdrop(props: BottomSheetBackdropProps) {
   const { t } = useTranslation();
   return (
@@ -122,6 +145,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
 }
 
 const useStyles = createStyles(colors => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: { backgroundColor: colors.surface, borderRadius: 20 },
   handle: { width: 36, backgroundColor: colors.inputBorder },
   content: {
