@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
@@ -113,12 +114,15 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
+  // The library avoids the keyboard on iOS only, and an edge-to-edge Android window is not resized.
+  const keyboardHeight = useKeyboardState(state => state.height);
   const duration = useReducedMotion() ? 0 : 200;
   return (
     <Toast
       config={toastConfig}
       position="bottom"
-      bottomOffset={bottom + BOTTOM_OFFSET}
+      bottomOffset={Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET}
+      avoidKeyboard={false}
       animationConfig={{ type: 'timing', duration }}
     />
   );

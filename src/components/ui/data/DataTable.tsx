@@ -149,6 +149,7 @@ export function DataTable<Item>({
     <Animated.ScrollView
       horizontal
       bounces={false}
+      keyboardShouldPersistTaps="handled"
       onScroll={handleScroll}
       scrollEventThrottle={16}
     >
