@@ -26,3 +26,14 @@ test.each(FIELD_LABELS)(
     ).toEqual([label]);
   },
 );
+
+test('the invalid input notice is removed at the next edit', async () => {
+  await renderApp(await server.signIn('super_admin'));
+  await press('Add donation');
+  await press('Save');
+  await screen.findByText(/Some details need correcting/);
+
+  await fill('Amount', '1');
+
+  expect(screen.queryByText(/Some details need correcting/)).toBeNull();
+});

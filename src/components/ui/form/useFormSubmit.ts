@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   useFormState,
   type FieldValues,
@@ -56,6 +56,14 @@ export function useFormSubmit<Input extends FieldValues, Output>(
       navigation.dispatch(data.action);
     }
   });
+
+  // Each field shows its own error, so the general notice is removed at the next edit.
+  const hasInputFailure = failure?.text === t('errors.invalid_input');
+  useEffect(() => {
+    if (hasInputFailure) {
+      return form.watch(() => setFailure(null)).unsubscribe;
+    }
+  }, [form, hasInputFailure]);
 
   function showFailure(label: string, text: string, canRetry = false) {
     setFailure({ label, text, canRetry });
