@@ -127,7 +127,7 @@ export function DataTable<Item>({
     </Text>
   );
 
-  const renderValue = (item: Item) => (column: TableColumn<Item>) => {
+  function renderValue(item: Item, column: TableColumn<Item>) {
     const value = column.render(item);
     const isPinned = column === pinnedColumn;
     return typeof value === 'string' ? (
@@ -143,7 +143,7 @@ export function DataTable<Item>({
     ) : (
       value
     );
-  };
+  }
 
   return (
     <Animated.ScrollView
@@ -159,7 +159,7 @@ export function DataTable<Item>({
           {...listProps}
           renderItem={item =>
             renderRow(
-              renderValue(item),
+              column => renderValue(item, column),
               styles.bodyRow,
               onOpen && (() => onOpen(item)),
             )
