@@ -25,4 +25,4 @@ export function StepLayout({
   );
 }
 
-const styles = StyleSheet.create({ error: { padding: spacing.md } });
+const styles = StyleSheet.create({ error: { padding: spacing.lg } });

@@ -5,7 +5,16 @@ import { StyleSheet } from 'react-native';
 import type { MonthReport } from '../../api/schema';
 import { formatDate, formatTaxYear } from '../../utils/dateFormats';
 import { formatRupees } from '../../utils/numbers';
-import { Badge, Card, Column, icons, Row, SegmentedControl, Text } from '../ui';
+import {
+  Badge,
+  Card,
+  Column,
+  icons,
+  Row,
+  SegmentedControl,
+  StateMessage,
+  Text,
+} from '../ui';
 import { MonthChart } from './MonthChart';
 
 type Props = { report: MonthReport; taxYear: number };
@@ -13,12 +22,28 @@ type Props = { report: MonthReport; taxYear: number };
 export function MonthCard({ report, taxYear }: Props) {
   const { t } = useTranslation();
   const [view, setView] = useState<'chart' | 'table'>('chart');
+  if (report.totals.donationCount + report.previousYear.donationCount === 0) {
+    return (
+      <Card>
+        <StateMessage
+          icon={icons.ChartColumn}
+          title={t('statement.empty')}
+          message={t('statement.emptyHint')}
+        />
+      </Card>
+    );
+  }
   return (
     <Card>
       <Column gap="sm">
         <Row align="flex-start">
           <Column accessible grow>
-            <Text variant="headline" isNumeric>
+            <Text
+              variant="headline"
+              isNumeric
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {formatRupees(report.totals.totalAmount)}
             </Text>
             <Text variant="small" color="textSecondary">

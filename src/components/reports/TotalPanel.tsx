@@ -11,7 +11,13 @@ export function TotalPanel({ label, amount, detail }: Props) {
       <Text variant="small" weight="medium" color="onFill">
         {label}
       </Text>
-      <Text variant="display" color="onFill" isNumeric>
+      <Text
+        variant="display"
+        color="onFill"
+        isNumeric
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {formatRupees(amount)}
       </Text>
       <Text variant="small" color="onFill">

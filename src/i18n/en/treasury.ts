@@ -183,7 +183,7 @@ export const treasury = {
         sheetHint:
           'Only this sheet is imported. Repeat the import for each of the others.',
         missing: 'Choose the column for: {{fields}}.',
-        defaultMethod: 'Rows that don’t say how were paid by',
+        defaultMethod: 'Method for rows that give none',
         question: 'What is in “{{title}}”?',
         unnamed: 'Column {{letters}}',
         noSamples: 'Empty in the first rows',
