@@ -95,5 +95,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   link: { paddingHorizontal: 0 },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink too, Yoga gives a lone growing button a basis of 0 and never wraps it.
+  grow: { flexGrow: 1 },
 });

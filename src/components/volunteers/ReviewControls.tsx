@@ -80,5 +80,5 @@ export function RejectSheet({ volunteer: { id, name }, onClose }: SheetProps) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexBasis: 120, flexShrink: 0, minWidth: 'auto' },
+  button: { flexGrow: 1, minWidth: 120 },
 });
