@@ -97,6 +97,19 @@ test('a stored draft syncs at launch without being opened', async () => {
   await waitForBodies(editor, ['Written offline']);
 });
 
+test('an unsynced draft survives a revoked session', async () => {
+  await createDraft(editor);
+  const adapters = await editOffline('Written offline');
+  await editor.post('/auth/sign-out');
+  await setConnected(adapters, true);
+  await screen.findByLabelText(/^E-mail/);
+  screen.unmount();
+
+  await openArticles(await server.signIn('content_editor'), { adapters });
+
+  await waitForBodies(admin, ['Written offline']);
+});
+
 test('a synced draft leaves the storage of unsynced ones', async () => {
   await createDraft(editor);
   const adapters = await editOffline('Written offline');

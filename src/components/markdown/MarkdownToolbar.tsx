@@ -31,7 +31,7 @@ const FORMAT_BUTTONS = [
 export function MarkdownToolbar({ editor }: { editor: MarkdownEditor }) {
   const { t } = useTranslation();
   return (
-    <View style={styles.toolbar}>
+    <View>
       {editor.picture.status}
       <ScrollView
         horizontal
@@ -73,6 +73,5 @@ export function MarkdownToolbar({ editor }: { editor: MarkdownEditor }) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { width: '100%' },
   buttons: { flexGrow: 1, justifyContent: 'space-between' },
 });

@@ -7,11 +7,19 @@ import type { Draft } from '../../drafts/draft';
 import { useIsOnline } from '../../offline/connectivity';
 import { MarkdownToolbar } from '../markdown/MarkdownToolbar';
 import { useMarkdownEditor } from '../markdown/useMarkdownEditor';
-import { Column, FormBody, icons, Notice, Row, showToast } from '../ui';
+import {
+  BottomBar,
+  Column,
+  FormBody,
+  icons,
+  Notice,
+  Row,
+  ScrollContent,
+} from '../ui';
 import { PostButtons } from './PostButtons';
 import { PostFields } from './PostFields';
 import { PostPreview } from './PostPreview';
-import { usePostForm } from './usePostForm';
+import { findBlankFields, usePostForm } from './usePostForm';
 
 type Props = {
   draft: Draft;
@@ -39,43 +47,60 @@ export function PostComposer({
   const isUploading =
     isUploadingCover || bodyEditor.picture.upload !== undefined;
   const hidesFields = isPreview || isReadOnly;
+  const isIncomplete =
+    requiresContent && findBlankFields(draft.content).length > 0;
 
-  function showMissingContent() {
-    setRequiresContent(true);
-    onLeavePreview();
-    showToast(t('posts.incomplete'), { isError: true });
-  }
+  const buttons = (
+    <PostButtons
+      draft={draft}
+      isUploading={isUploading}
+      onIncomplete={() => {
+        setRequiresContent(true);
+        onLeavePreview();
+      }}
+    />
+  );
+  const footer = (
+    <Column gap="sm" grow>
+      <MarkdownToolbar editor={bodyEditor} />
+      <Column gap="sm" style={isKeyboardVisible && styles.hidden}>
+        {isIncomplete && (
+          <Notice tone="error" message={t('posts.incomplete')} />
+        )}
+        <Row gap="md" wrap>
+          {buttons}
+        </Row>
+      </Column>
+    </Column>
+  );
 
   return (
-    <FormBody
-      footer={
-        <>
-          {!hidesFields && <MarkdownToolbar editor={bodyEditor} />}
-          <Row gap="md" wrap grow style={isKeyboardVisible && styles.hidden}>
-            <PostButtons
-              draft={draft}
-              isUploading={isUploading}
-              onIncomplete={showMissingContent}
-            />
-          </Row>
-        </>
-      }
-    >
-      {notice}
-      {isReadOnly && (
-        <Notice icon={icons.Lock} message={t('posts.notices.readOnly')} />
-      )}
-      {hidesFields && <PostPreview content={draft.content} />}
+    <>
       {/* Unmounting the fields would drop a running upload of the cover. */}
-      <Column gap="lg" style={hidesFields && styles.hidden}>
-        <PostFields
-          control={form.control}
-          isNews={draft.content.kind === 'news'}
-          bodyEditor={bodyEditor}
-          onUploadingChange={setIsUploadingCover}
-        />
+      <Column grow style={hidesFields && styles.hidden}>
+        <FormBody footer={!hidesFields && footer}>
+          {notice}
+          <PostFields
+            control={form.control}
+            isNews={draft.content.kind === 'news'}
+            bodyEditor={bodyEditor}
+            onUploadingChange={setIsUploadingCover}
+          />
+        </FormBody>
       </Column>
-    </FormBody>
+      {hidesFields && (
+        <>
+          <ScrollContent>
+            {notice}
+            {isReadOnly && (
+              <Notice icon={icons.Lock} message={t('posts.notices.readOnly')} />
+            )}
+            <PostPreview content={draft.content} />
+          </ScrollContent>
+          <BottomBar>{buttons}</BottomBar>
+        </>
+      )}
+    </>
   );
 }
 

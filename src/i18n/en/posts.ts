@@ -99,6 +99,7 @@ export const posts = {
         done: 'Deleted',
       },
       notices: {
+        offline: 'Keep writing. Your draft will sync later.',
         readOnly: 'A published post can be edited only while you are online.',
         refused: 'Your text is kept on this phone',
         storageFailure:

@@ -39,6 +39,9 @@ export function PostEditorScreen({ route }: StaticScreenProps<Params>) {
       title={t(`posts.kinds.${draft.content.kind}`)}
       leading="close"
       fill="surface"
+      offlineMessage={
+        draft.isPublished ? undefined : t('posts.notices.offline')
+      }
       tabs={<DraftStatusBar draft={draft} />}
       actions={
         <>
