@@ -37,6 +37,10 @@ module.exports = [
       await capture('article-new');
       await press('Publish');
       await capture('article-incomplete');
+      await fill('Title', 'Evening lamps');
+      await fill('Text', `![](media:${'0'.repeat(32)})`);
+      await waitForText('Not synced');
+      await capture('article-refused');
       await press('Close');
       await press(/^A year in the gaushala/);
       await waitForText(/^Synced$/);

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { ThreadRead } from '../../api/schema';
-import { Badge, icons, IconTile, ListRow } from '../ui';
+import { spacing } from '../../constants/theme';
+import { Badge, icons, IconTile, ListRow, Row } from '../ui';
 
 type Props = { thread: ThreadRead; onPress?(): void };
 
@@ -21,15 +23,18 @@ export function ThreadRow({ thread, onPress }: Props) {
           icon={thread.kind === 'news' ? icons.Newspaper : icons.BookOpen}
         />
       }
-      trailing={
-        thread.pendingCount > 0 && (
+      onPress={onPress}
+    >
+      {thread.pendingCount > 0 && (
+        <Row style={styles.badge}>
           <Badge
             label={t('comments.pendingCount', { count: thread.pendingCount })}
             tone="warning"
           />
-        )
-      }
-      onPress={onPress}
-    />
+        </Row>
+      )}
+    </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ badge: { marginTop: spacing.xs } });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import { IconButton, icons } from '../ui';
 import {
   insertLink,
@@ -39,6 +40,7 @@ export function MarkdownToolbar({ editor }: { editor: MarkdownEditor }) {
         aria-label={t('markdown.toolbar')}
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
+        style={styles.scroll}
         contentContainerStyle={styles.buttons}
       >
         <IconButton
@@ -73,5 +75,7 @@ export function MarkdownToolbar({ editor }: { editor: MarkdownEditor }) {
 }
 
 const styles = StyleSheet.create({
+  // Reaches into the gutters, so that all eight buttons fit a 360 dp screen.
+  scroll: { marginHorizontal: -spacing.md },
   buttons: { flexGrow: 1, justifyContent: 'space-between' },
 });

@@ -31,11 +31,7 @@ const RULES: RenderRules = {
 };
 
 /** Shows Markdown as devotees read it. It loads only uploaded pictures, never another host's. */
-export const MarkdownView = memo(function MarkdownView({
-  markdown,
-}: {
-  markdown: string;
-}) {
+export const MarkdownView = memo(({ markdown }: { markdown: string }) => {
   const { t } = useTranslation();
   const { openUrl } = useContactActions();
   const markdownStyles = useMarkdownStyles();

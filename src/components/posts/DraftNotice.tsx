@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { hasErrorCode } from '../../api/errors';
 import { getSyncState, type Draft } from '../../drafts/draft';
 import { useDraftServices } from '../../drafts/DraftsProvider';
 import { getErrorText } from '../../i18n/errorText';
@@ -31,7 +32,11 @@ export function DraftNotice({ draft, isDeleted, isRecreated }: Props) {
       <Notice
         tone="error"
         title={t('posts.notices.refused')}
-        message={getErrorText(draft.refusal)}
+        message={
+          hasErrorCode(draft.refusal, 'invalid_input')
+            ? t('posts.notices.invalidFields')
+            : getErrorText(draft.refusal)
+        }
       />
     );
   }

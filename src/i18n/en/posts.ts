@@ -100,6 +100,7 @@ export const posts = {
       },
       notices: {
         offline: 'Keep writing. Your draft will sync later.',
+        invalidFields: 'It will sync once you correct the marked field.',
         readOnly: 'A published post can be edited only while you are online.',
         refused: 'Your text is kept on this phone',
         storageFailure:

@@ -99,6 +99,7 @@ export const posts: typeof english = {
       },
       notices: {
         offline: 'लिखते रहें। ड्राफ़्ट बाद में सिंक हो जाएगा।',
+        invalidFields: 'चिह्नित खाना ठीक करते ही यह सिंक हो जाएगा।',
         readOnly: 'प्रकाशित पोस्ट केवल ऑनलाइन रहते हुए बदली जा सकती है।',
         refused: 'आपका पाठ इस फ़ोन पर सुरक्षित है',
         storageFailure:
