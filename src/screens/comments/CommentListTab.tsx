@@ -13,6 +13,7 @@ import {
   icons,
   QueryList,
   Screen,
+  useColumnCount,
   type TabScreenProps,
 } from '../../components/ui';
 import { useSelection } from '../../utils/useSelection';
@@ -41,6 +42,8 @@ export function CommentListTab({
   const selectedComments = comments.filter(({ id }) =>
     selection.ids.includes(id),
   );
+  const isThread = filter.postId !== undefined;
+  const columnCount = useColumnCount(340);
   const emptyKey = filter.status ?? 'thread';
   const addAction = onAdd && { label: t('comments.add'), onPress: onAdd };
 
@@ -103,12 +106,13 @@ export function CommentListTab({
       <QueryList
         query={query}
         layout="cards"
+        columnCount={isThread ? 1 : columnCount}
         header={header}
         getKey={comment => comment.id}
         renderItem={comment => (
           <CommentCard
             comment={comment}
-            isInThread={filter.postId !== undefined}
+            isInThread={isThread}
             isSelected={
               selection.isActive
                 ? selection.ids.includes(comment.id)
