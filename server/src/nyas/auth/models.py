@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import ClassVar
 from uuid import UUID
 
 from sqlalchemy import Computed, ForeignKey, Index, func
@@ -11,6 +12,7 @@ from nyas.core.search import build_search_index
 
 class User(Record):
     __tablename__ = "users"
+    audit_entity: ClassVar[str] = "user"
     __table_args__ = (
         Index(None, "sort_name", "id"),
         Index(None, "role", "sort_name", "id"),
@@ -29,6 +31,9 @@ class User(Record):
     sort_name: Mapped[str] = mapped_column(
         Computed("lower(COALESCE(NULLIF(name, ''), email))", persisted=True)
     )
+
+    def get_audit_label(self) -> str:
+        return self.name or self.email
 
 
 USER_DISPLAY_NAME = func.coalesce(func.nullif(User.name, ""), User.email)

@@ -11,9 +11,9 @@ from nyas.auth.errors import AccessNotGrantedError
 from nyas.auth.models import User
 from nyas.auth.schemas import AccountRead, SignInRead, UserRead
 from nyas.auth.sessions import create_session
-from nyas.core.audit import add_audit_entry
+from nyas.core.audit import add_audit_entry, apply_audited_changes
 from nyas.core.context import AppContext
-from nyas.core.database import acquire_lock, apply_changes
+from nyas.core.database import acquire_lock
 from nyas.core.live_events import publish_account_change, publish_event
 from nyas.core.permissions import PERMISSIONS_BY_ROLE, STAFF_ROLES, Permission, Role
 from nyas.core.settings import Settings
@@ -84,22 +84,9 @@ async def change_user(
     actor_id: UUID | None,
     now: datetime,
 ) -> None:
-    old_values = apply_changes(user, changes)
-    if not old_values:
-        return
-    add_audit_entry(
-        session,
-        actor_id=actor_id,
-        now=now,
-        entity="user",
-        entity_id=user.id,
-        entity_label=user.name or user.email,
-        action="updated",
-        old_values=old_values,
-        new_values={name: changes[name] for name in old_values},
-    )
-    await publish_event(session, "user.updated", user.id, Permission.USERS)
-    await publish_account_change(session, user.id)
+    if apply_audited_changes(session, user, changes, actor_id=actor_id, now=now):
+        await publish_event(session, "user.updated", user.id, Permission.USERS)
+        await publish_account_change(session, user.id)
 
 
 def describe_account(user: User, settings: Settings) -> AccountRead:

@@ -7,8 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from nyas.campaigns.errors import CampaignTitleTakenError
 from nyas.campaigns.models import Campaign, CampaignTotal
 from nyas.campaigns.schemas import CampaignCreate, CampaignQuery, CampaignRead, CampaignUpdate
-from nyas.core.audit import add_audit_entry
-from nyas.core.database import acquire_lock, apply_changes, fetch_one, get_record, select_fields
+from nyas.core.audit import add_audit_entry, apply_audited_changes
+from nyas.core.database import acquire_lock, fetch_one, get_record, select_fields
 from nyas.core.live_events import publish_event
 from nyas.core.pagination import Page, fetch_page
 from nyas.core.permissions import Actor, Permission
@@ -65,21 +65,8 @@ async def update_campaign(
     changes = body.get_changes()
     if "title" in changes:
         await _check_title_is_unique(session, body.title, campaign_id)
-    old_values = apply_changes(campaign, changes)
-    if not old_values:
-        return
-    add_audit_entry(
-        session,
-        actor_id=actor.user_id,
-        now=now,
-        entity="campaign",
-        entity_id=campaign_id,
-        entity_label=campaign.title,
-        action="updated",
-        old_values=old_values,
-        new_values={name: changes[name] for name in old_values},
-    )
-    await publish_event(session, "campaign.updated", campaign_id, Permission.DONATIONS)
+    if apply_audited_changes(session, campaign, changes, actor_id=actor.user_id, now=now):
+        await publish_event(session, "campaign.updated", campaign_id, Permission.DONATIONS)
 
 
 async def _check_title_is_unique(session: AsyncSession, title: str, campaign_id: UUID) -> None:

@@ -1,6 +1,6 @@
 from collections.abc import Mapping
 from datetime import datetime
-from typing import Any
+from typing import Any, ClassVar, Protocol
 from uuid import UUID, uuid4
 
 from pydantic.alias_generators import to_camel
@@ -10,7 +10,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
-from nyas.core.database import Base
+from nyas.core.database import Base, apply_changes
 
 
 class AuditEntry(Base):
@@ -34,6 +34,15 @@ class AuditEntry(Base):
     action: Mapped[str]
     old_values: Mapped[dict[str, Any]] = mapped_column(JSONB)
     new_values: Mapped[dict[str, Any]] = mapped_column(JSONB)
+
+
+class AuditedRecord(Protocol):
+    audit_entity: ClassVar[str]
+
+    @property
+    def id(self) -> UUID: ...
+
+    def get_audit_label(self) -> str: ...
 
 
 def add_audit_entry(
@@ -61,6 +70,31 @@ def add_audit_entry(
             new_values=_serialize_values(new_values or {}),
         )
     )
+
+
+def apply_audited_changes(
+    session: AsyncSession,
+    record: AuditedRecord,
+    changes: Mapping[str, object],
+    *,
+    actor_id: UUID | None,
+    now: datetime,
+) -> bool:
+    """Assign `changes` to `record`, audit the fields that differed, and return whether any did."""
+    old_values = apply_changes(record, changes)
+    if old_values:
+        add_audit_entry(
+            session,
+            actor_id=actor_id,
+            now=now,
+            entity=record.audit_entity,
+            entity_id=record.id,
+            entity_label=record.get_audit_label(),
+            action="updated",
+            old_values=old_values,
+            new_values={name: changes[name] for name in old_values},
+        )
+    return bool(old_values)
 
 
 def _serialize_values(values: Mapping[str, object]) -> dict[str, Any]:

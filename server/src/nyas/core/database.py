@@ -122,7 +122,7 @@ async def get_record(
     return record
 
 
-def apply_changes(record: Base, changes: Mapping[str, object]) -> dict[str, object]:
+def apply_changes(record: object, changes: Mapping[str, object]) -> dict[str, object]:
     """Assign `changes` to `record`, and return the old values of the fields that differed."""
     old_values = {
         name: getattr(record, name)

@@ -7,8 +7,8 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from nyas.core.audit import add_audit_entry
-from nyas.core.database import acquire_lock, apply_changes
+from nyas.core.audit import apply_audited_changes
+from nyas.core.database import acquire_lock
 from nyas.core.errors import InvalidInputError
 from nyas.donors.errors import DonorTaxIdConflictError
 from nyas.donors.models import Donor, TaxIdType
@@ -54,6 +54,13 @@ def get_missing_details(donor: Donor | DonorDetails, details: DonorDetails) -> d
     }
 
 
+def fill_missing_details(
+    session: AsyncSession, donor: Donor, details: DonorDetails, *, actor_id: UUID, now: datetime
+) -> None:
+    missing_details = get_missing_details(donor, details)
+    apply_audited_changes(session, donor, missing_details, actor_id=actor_id, now=now)
+
+
 async def resolve_donor(
     session: AsyncSession,
     *,
@@ -71,18 +78,8 @@ async def resolve_donor(
         donor = Donor(created_at=now, **asdict(details))
         session.add(donor)
         await session.flush()
-    elif missing_details := get_missing_details(donor, details):
-        add_audit_entry(
-            session,
-            actor_id=actor_id,
-            now=now,
-            entity="donor",
-            entity_id=donor.id,
-            entity_label=donor.name,
-            action="updated",
-            old_values=apply_changes(donor, missing_details),
-            new_values=missing_details,
-        )
+    else:
+        fill_missing_details(session, donor, details, actor_id=actor_id, now=now)
     return donor
 
 

@@ -1,4 +1,5 @@
 from enum import StrEnum
+from typing import ClassVar
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Text, func
@@ -24,6 +25,7 @@ class TaxIdType(StrEnum):
 
 class Donor(Record):
     __tablename__ = "donors"
+    audit_entity: ClassVar[str] = "donor"
     __table_args__ = (
         CheckConstraint("(tax_id IS NULL) = (tax_id_type IS NULL)", name="tax_id_has_type"),
         build_search_index("donors", "name", "email", "phone", "tax_id"),
@@ -38,6 +40,9 @@ class Donor(Record):
     tax_id: Mapped[str | None] = mapped_column(unique=True)
     tax_id_type: Mapped[TaxIdType | None]
     is_foreign_source: Mapped[bool] = mapped_column(default=False)
+
+    def get_audit_label(self) -> str:
+        return self.name
 
 
 Index("ix_donors_lower_name", func.lower(Donor.name), Donor.id)

@@ -6,8 +6,8 @@ from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from nyas.core.audit import add_audit_entry
-from nyas.core.database import acquire_lock, apply_changes, fetch_one, get_record, select_fields
+from nyas.core.audit import add_audit_entry, apply_audited_changes
+from nyas.core.database import acquire_lock, fetch_one, get_record, select_fields
 from nyas.core.live_events import publish_event
 from nyas.core.pagination import Page, SortKey, fetch_page
 from nyas.core.permissions import Actor, Permission
@@ -63,21 +63,8 @@ async def update_donor(
     if body.tax_id:
         await _check_tax_id_is_unique(session, body.tax_id, donor_id)
     donor = await get_record(session, Donor, donor_id, for_update=True)
-    old_values = apply_changes(donor, changes)
-    if not old_values:
-        return
-    add_audit_entry(
-        session,
-        actor_id=actor.user_id,
-        now=now,
-        entity="donor",
-        entity_id=donor_id,
-        entity_label=donor.name,
-        action="updated",
-        old_values=old_values,
-        new_values={name: changes[name] for name in old_values},
-    )
-    await publish_event(session, "donor.updated", donor_id, Permission.DONATIONS)
+    if apply_audited_changes(session, donor, changes, actor_id=actor.user_id, now=now):
+        await publish_event(session, "donor.updated", donor_id, Permission.DONATIONS)
 
 
 async def mark_donors_distinct(

@@ -9,10 +9,9 @@ from sqlalchemy import select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas.campaigns.models import Campaign
-from nyas.core.audit import add_audit_entry
-from nyas.core.database import Base, apply_changes
+from nyas.core.database import Base
 from nyas.donations.models import Donation
-from nyas.donors.matching import get_missing_details
+from nyas.donors.matching import fill_missing_details
 from nyas.donors.models import Donor
 from nyas.imports.donor_index import IndexedDonor
 from nyas.imports.duplicates import build_row_key
@@ -74,18 +73,7 @@ async def _fill_donor_details(
     details_by_id = {donor.id: donor.details for donor in changed_donors}
     statement = select(Donor).where(Donor.id.in_(details_by_id)).with_for_update(key_share=True)
     for donor in await session.scalars(statement):
-        if missing_details := get_missing_details(donor, details_by_id[donor.id]):
-            add_audit_entry(
-                session,
-                actor_id=actor_id,
-                now=now,
-                entity="donor",
-                entity_id=donor.id,
-                entity_label=donor.name,
-                action="updated",
-                old_values=apply_changes(donor, missing_details),
-                new_values=missing_details,
-            )
+        fill_missing_details(session, donor, details_by_id[donor.id], actor_id=actor_id, now=now)
     await session.flush()
 
 
