@@ -200,7 +200,9 @@ describe('an issued receipt', () => {
     await press('E-mail');
     await press('Send receipt');
 
-    expect(await screen.findByText(/couldn’t send the e-mail/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/couldn’t send the e-mail/),
+    ).toBeOnTheScreen();
   });
 
   test('a mistyped address is refused at its field', async () => {

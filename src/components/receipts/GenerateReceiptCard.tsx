@@ -26,7 +26,11 @@ type Props = {
   onRequestStart(): void;
 };
 
-export function GenerateReceiptCard({ donation, isRequested, onRequestStart }: Props) {
+export function GenerateReceiptCard({
+  donation,
+  isRequested,
+  onRequestStart,
+}: Props) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { requireReceiptSettings } = useReceiptSetup();

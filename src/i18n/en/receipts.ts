@@ -139,7 +139,8 @@ export const receipts = {
       },
       foreignSource: 'Foreign source',
       foreignSourceHint: 'Not an Indian citizen, wherever they live.',
-      incomplete: 'The yearly statement needs both a tax ID and an address for each donor.',
+      incomplete:
+        'The yearly statement needs both a tax ID and an address for each donor.',
       addDetails: 'Add the missing details',
       samePerson: 'Is this the same person?',
       history: 'Giving history',

@@ -46,7 +46,8 @@ export function DonationDetailScreen({ route }: StaticScreenProps<Params>) {
   const { id, generatesReceipt = false } = route.params;
   const query = useDonation(id);
   // The request holds for one attempt; a later receipt needs the user's confirmation.
-  const [isReceiptRequested, setIsReceiptRequested] = useState(generatesReceipt);
+  const [isReceiptRequested, setIsReceiptRequested] =
+    useState(generatesReceipt);
   const clearRequest = useCallback(() => setIsReceiptRequested(false), []);
   const editable =
     query.data && !query.data.voided && !query.data.receiptNo
@@ -101,7 +102,8 @@ export function DonationDetailScreen({ route }: StaticScreenProps<Params>) {
             {canGetReceipt(donation) && (
               <GenerateReceiptCard
                 donation={donation}
-                isRequested={isReceiptRequested} onRequestStart={clearRequest}
+                isRequested={isReceiptRequested}
+                onRequestStart={clearRequest}
               />
             )}
             <DonationFacts donation={donation} />

@@ -142,6 +142,15 @@ export function LedgerTab(screenProps: TabScreenProps) {
               {t('donations.count', { count: totals.donationCount })}
             </Text>
           </Column>
+          {ledger.data?.length === 0 && !listProps.isFiltered && (
+            <Button
+              label={t('donations.importLedger')}
+              icon={icons.FileUp}
+              variant="link"
+              requiresOnline
+              onPress={() => navigation.navigate('LedgerImport')}
+            />
+          )}
           {mayLackReceipts && (
             <Button
               label={t('receipts.batch.screenTitle')}

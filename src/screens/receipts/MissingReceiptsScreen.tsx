@@ -41,13 +41,19 @@ export function MissingReceiptsScreen({
 
   return (
     <Screen title={t('receipts.batch.screenTitle')} fill="surface">
-      <Column gap="sm" style={styles.gutters}>
-        {state && !isRunning && <BatchResult {...state} />}
-        {error && <Notice tone="error" message={getErrorText(error)} />}
-        <Note icon={icons.ListFilter} message={t('receipts.batch.scope')} />
-      </Column>
+      {error && (
+        <Column style={styles.gutters}>
+          <Notice tone="error" message={getErrorText(error)} />
+        </Column>
+      )}
       <QueryList
         query={query}
+        header={
+          <Column gap="sm" style={styles.gutters}>
+            {state && !isRunning && <BatchResult {...state} />}
+            <Note icon={icons.ListFilter} message={t('receipts.batch.scope')} />
+          </Column>
+        }
         getKey={donation => donation.id}
         getSectionTitle={donation => formatDay(donation.date)}
         renderItem={donation => (
