@@ -9,7 +9,7 @@ import { normalizeDigits, parseRupees } from './numbers';
 type TextLimits = { maxLength: number };
 type NumberLimits = { minimum?: number; maximum: number };
 
-export const convertBlankToNull = (text: string) => text || null;
+const convertBlankToNull = (text: string) => text || null;
 
 /** Text that may be empty. Length is in code points, as the server counts it. */
 export function buildText({ maxLength }: TextLimits) {

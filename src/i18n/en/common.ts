@@ -16,6 +16,8 @@ export const common = {
       save: 'Save',
       tryAgain: 'Try again',
       undo: 'Undo',
+      selectAll: 'Select all',
+      endSelection: 'Stop selecting',
       loading: 'Loading',
       loadMore: 'Show more',
       clearSearch: 'Clear search',

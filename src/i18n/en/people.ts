@@ -129,8 +129,6 @@ export const people = {
       markUnread: 'Mark as unread',
       markedUnread: 'Marked as unread',
       select: 'Select messages',
-      selectAll: 'Select all',
-      endSelection: 'Stop selecting',
       selectedCount: '{{count}} selected',
       move: {
         open: 'Reopen',

@@ -148,8 +148,6 @@ export const posts = {
       hidden_one: 'Comment hidden',
       hidden_other: '{{count, grouped}} comments hidden',
       select: 'Select several',
-      selectAll: 'Select all',
-      endSelection: 'Stop selecting',
       selectedCount: '{{count, grouped}} selected',
       reply: 'Reply',
       yourReply: 'Your reply',

@@ -18,6 +18,8 @@ export const common: typeof english = {
       save: 'सहेजें',
       tryAgain: 'फिर कोशिश करें',
       undo: 'वापस लें',
+      selectAll: 'सभी चुनें',
+      endSelection: 'चुनना बंद करें',
       loading: 'लोड हो रहा है',
       loadMore: 'और दिखाएँ',
       clearSearch: 'खोज मिटाएँ',

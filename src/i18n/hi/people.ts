@@ -129,8 +129,6 @@ export const people: typeof english = {
       markUnread: 'अपठित करें',
       markedUnread: 'अपठित किया गया',
       select: 'संदेश चुनें',
-      selectAll: 'सभी चुनें',
-      endSelection: 'चुनना बंद करें',
       selectedCount: '{{count}} चुने गए',
       move: {
         open: 'फिर खोलें',

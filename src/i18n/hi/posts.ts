@@ -146,8 +146,6 @@ export const posts: typeof english = {
       hidden_one: 'टिप्पणी छिपाई गई',
       hidden_other: '{{count, grouped}} टिप्पणियाँ छिपाई गईं',
       select: 'कई चुनें',
-      selectAll: 'सभी चुनें',
-      endSelection: 'चुनना बंद करें',
       selectedCount: '{{count, grouped}} चुनी गईं',
       reply: 'उत्तर दें',
       yourReply: 'आपका उत्तर',

@@ -13,6 +13,7 @@ import {
   icons,
   QueryList,
   Screen,
+  SelectionButtons,
   useColumnCount,
   type TabScreenProps,
 } from '../../components/ui';
@@ -58,20 +59,6 @@ export function CommentListTab({
     },
   });
 
-  const selectionActions = (
-    <>
-      <IconButton
-        icon={icons.CheckCheck}
-        label={t('comments.selectAll')}
-        onPress={selection.selectAll}
-      />
-      <IconButton
-        icon={icons.X}
-        label={t('comments.endSelection')}
-        onPress={selection.end}
-      />
-    </>
-  );
   const listActions = (
     <>
       {comments.length > 1 && (
@@ -101,7 +88,13 @@ export function CommentListTab({
           ? t('comments.selectedCount', { count: selection.ids.length })
           : screenProps.title
       }
-      actions={selection.isActive ? selectionActions : listActions}
+      actions={
+        selection.isActive ? (
+          <SelectionButtons selection={selection} />
+        ) : (
+          listActions
+        )
+      }
     >
       <QueryList
         query={query}

@@ -13,6 +13,7 @@ import {
   icons,
   QueryList,
   Screen,
+  SelectionButtons,
   SearchField,
   Tabs,
 } from '../../components/ui';
@@ -33,20 +34,6 @@ export function InboxScreen() {
     onPress: () => navigation.navigate('InquiryForm'),
   };
 
-  const selectionActions = (
-    <>
-      <IconButton
-        icon={icons.CheckCheck}
-        label={t('inbox.selectAll')}
-        onPress={selection.selectAll}
-      />
-      <IconButton
-        icon={icons.X}
-        label={t('inbox.endSelection')}
-        onPress={selection.end}
-      />
-    </>
-  );
   const listActions = (
     <>
       <IconButton
@@ -74,7 +61,13 @@ export function InboxScreen() {
       }
       leading="menu"
       fill="surface"
-      actions={selection.isActive ? selectionActions : listActions}
+      actions={
+        selection.isActive ? (
+          <SelectionButtons selection={selection} />
+        ) : (
+          listActions
+        )
+      }
       tabs={
         <Tabs
           tabs={inquiryStateValues.map(value => ({

@@ -65,6 +65,7 @@ class DonorTotal(Base):
     """Written only by the `update_donation_totals` trigger."""
 
     __tablename__ = "donor_totals"
+    __table_args__ = (Index(None, "total_amount", "donor_id"),)
 
     donor_id: Mapped[UUID] = mapped_column(
         ForeignKey("donors.id", ondelete="CASCADE"), primary_key=True

@@ -89,6 +89,9 @@ def upgrade() -> None:
             nullable=False,
         ),
     )
+    op.create_index(
+        op.f("ix_donor_totals_total_amount_donor_id"), "donor_totals", ["total_amount", "donor_id"]
+    )
     op.create_index(op.f("ix_donors_email"), "donors", ["email"], unique=False)
     op.create_index(op.f("ix_donors_name_key"), "donors", ["name_key"], unique=False)
     op.create_index(op.f("ix_donors_phone"), "donors", ["phone"], unique=False)
