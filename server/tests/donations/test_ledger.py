@@ -70,3 +70,13 @@ async def test_second_page_continues_within_one_date(admin):
     second_page = await list_donations(admin, limit=2, cursor=first_page["nextCursor"])
 
     assert [donation["amount"] for donation in second_page["items"]] == [100]
+
+
+async def test_search_counts_a_donation_once_when_its_donor_and_reference_both_match(admin):
+    await create_donation(admin, amount=100, donorName="Ravi Rao", paymentReference="rao@upi")
+    await create_donation(admin, amount=200, donorName="Uma Rao")
+    await create_donation(admin, amount=400, paymentReference="rao-17")
+
+    page = await list_donations(admin, search="rao")
+
+    assert page["totals"] == {"donationCount": 3, "totalAmount": 700}

@@ -1,4 +1,4 @@
-"""Schemathesis over the whole OpenAPI file. FUZZ_EXAMPLE_COUNT and FUZZ_SEED lengthen the run."""
+"""Schemathesis over the whole OpenAPI file. The FUZZ_ variables lengthen the run."""
 
 import asyncio
 import json
