@@ -47,6 +47,7 @@ module.exports = [
       await press('Delete');
       await capture('gallery-photo-delete');
       await press('Cancel');
+      await page.getByRole('dialog').waitFor({ state: 'hidden' });
       await press('Close');
       await page.context().setOffline(true);
       await capture('gallery-album-offline');

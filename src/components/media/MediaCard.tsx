@@ -1,8 +1,16 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { Card, Column, Text } from '../ui';
+import { Card, Column, Text, useColumnCount } from '../ui';
+
+const MIN_CARD_WIDTH = 170;
+
+/** Cards widen with the text size, so that their titles stay readable. */
+export function useCardColumnCount(): number {
+  const { fontScale } = useWindowDimensions();
+  return useColumnCount(fontScale > 1.3 ? 2 * MIN_CARD_WIDTH : MIN_CARD_WIDTH);
+}
 
 type Props = PropsWithChildren<{
   picture: ReactNode;

@@ -6,7 +6,10 @@ import { StyleSheet } from 'react-native';
 import { useArchiveItems } from '../../api/archive';
 import { PDF_MIME } from '../../api/media';
 import type { ArchiveItemRead } from '../../api/schema';
-import { MediaCard } from '../../components/media/MediaCard';
+import {
+  MediaCard,
+  useCardColumnCount,
+} from '../../components/media/MediaCard';
 import { MediaImage } from '../../components/media/MediaImage';
 import { PdfPlaceholder } from '../../components/media/PdfPlaceholder';
 import {
@@ -17,7 +20,6 @@ import {
   Screen,
   SearchField,
   Text,
-  useColumnCount,
   type TabScreenProps,
 } from '../../components/ui';
 import { formatDate } from '../../utils/dateFormats';
@@ -73,7 +75,7 @@ export function ArchiveTab(screenProps: TabScreenProps) {
         query={useArchiveItems(search)}
         isFiltered={search !== undefined}
         layout="cards"
-        columnCount={useColumnCount(170)}
+        columnCount={useCardColumnCount()}
         getKey={item => item.id}
         renderItem={renderItem}
         empty={{

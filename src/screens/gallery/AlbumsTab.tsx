@@ -6,6 +6,7 @@ import { useAlbums, useMoveAlbum } from '../../api/albums';
 import type { AlbumRead } from '../../api/schema';
 import { AlbumActionSheet } from '../../components/albums/AlbumActionSheet';
 import { AlbumCard } from '../../components/albums/AlbumCard';
+import { useCardColumnCount } from '../../components/media/MediaCard';
 import { MoveSheet } from '../../components/reorder/MoveSheet';
 import { ReorderableList } from '../../components/reorder/ReorderableList';
 import { useReorder } from '../../components/reorder/useReorder';
@@ -13,7 +14,6 @@ import {
   IconButton,
   icons,
   Screen,
-  useColumnCount,
   type TabScreenProps,
 } from '../../components/ui';
 
@@ -43,7 +43,7 @@ export function AlbumsTab(screenProps: TabScreenProps) {
       <ReorderableList
         query={query}
         layout="cards"
-        columnCount={useColumnCount(170)}
+        columnCount={useCardColumnCount()}
         onMove={moveItem}
         renderItem={album => (
           <AlbumCard
