@@ -75,6 +75,23 @@ describe('dates', () => {
     },
   );
 
+  test.each(['00:05', '12:05', '18:30'])(
+    '%s is read correctly from a phone that forces a 12-hour clock',
+    time => {
+      const { DateTimeFormat } = Intl;
+      jest
+        .spyOn(Intl, 'DateTimeFormat')
+        .mockImplementationOnce(
+          (locale, options) =>
+            new DateTimeFormat('en-IN', { ...options, hour12: true }),
+        );
+      configureDates({ timeZone: 'Asia/Kolkata' });
+      Intl.DateTimeFormat.mockRestore();
+
+      expect(splitInstant(`2027-01-10T${time}:00+05:30`).time).toBe(time);
+    },
+  );
+
   test('the tax year turns on 1 April', () => {
     expect([getTaxYear('2027-03-31'), getTaxYear('2027-04-01')]).toEqual([
       2026, 2027,

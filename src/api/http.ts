@@ -46,10 +46,12 @@ export async function sendRequest<T>(config: AxiosRequestConfig): Promise<T> {
       connection.onResult(error);
     }
   };
+  const { timeout = REQUEST_TIMEOUT_MS } = config;
+  const startTime = Date.now();
   try {
     const response = await axios.request<T>({
       baseURL: connection.serverAddress,
-      timeout: REQUEST_TIMEOUT_MS,
+      timeout,
       paramsSerializer: { indexes: null },
       ...config,
       headers: { ...getAuthHeaders(), ...config.headers },
@@ -63,19 +65,21 @@ export async function sendRequest<T>(config: AxiosRequestConfig): Promise<T> {
     ) {
       throw error;
     }
-    const apiError = convertError(error);
+    // Android reports an expired timeout as a network error, so the elapsed time decides.
+    const hasTimedOut = timeout > 0 && Date.now() - startTime >= timeout;
+    const apiError = convertError(error, hasTimedOut);
     reportResult(apiError);
     throw apiError;
   }
 }
 
-function convertError({
-  code,
-  message,
-  response,
-}: AxiosError<ErrorBody>): ApiError {
+function convertError(
+  { code, message, response }: AxiosError<ErrorBody>,
+  hasTimedOut: boolean,
+): ApiError {
   if (!response) {
-    const isTimeout = code === 'ECONNABORTED' || code === 'ETIMEDOUT';
+    const isTimeout =
+      hasTimedOut || code === 'ECONNABORTED' || code === 'ETIMEDOUT';
     return new ApiError(isTimeout ? 'timeout' : 'unreachable', message);
   }
   const { status, data, headers } = response;

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   createStaticNavigation,
   DefaultTheme,
@@ -9,6 +8,7 @@ import type { PropsWithChildren } from 'react';
 
 import { UploadProvider } from '../components/media/UploadProvider';
 import { ConfirmProvider } from '../components/ui/ConfirmProvider';
+import { SheetProvider } from '../components/ui/SheetProvider';
 import { useColors } from '../constants/theme';
 import { DraftsProvider } from '../drafts/DraftsProvider';
 import { ExportProvider } from '../exports/ExportProvider';
@@ -45,16 +45,16 @@ export function RootNavigator() {
   );
 }
 
-// Sheets render in the modal provider, so what their content reads must be provided above it.
+// Sheets render in `SheetProvider`, so what their content reads must be provided above it.
 function FeatureProviders({ children }: PropsWithChildren) {
   return (
     <UploadProvider>
       <DraftsProvider>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <ConfirmProvider>
             <ExportProvider>{children}</ExportProvider>
           </ConfirmProvider>
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </DraftsProvider>
     </UploadProvider>
   );

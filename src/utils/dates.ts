@@ -40,12 +40,14 @@ export function getCurrentInstant(): Date {
 /** Returns the trust's calendar date and clock time at `instant`. */
 export function splitInstant(instant: Instant): { date: string; time: string } {
   // Hermes formats in any zone, but does not report a zone's offset on both platforms.
-  const [day, month, year, hour, minute] = zoneFormat
-    .format(new Date(instant))
-    .split(/\D+/);
+  const text = zoneFormat.format(new Date(instant));
+  const [day, month, year, hour, minute] = text.split(/\D+/);
+  // iOS applies the user's 12-hour setting even to a format that asks for 24 hours.
+  const hourCycle = /[ap]m/i.test(text) ? 12 : 24;
+  const hourOfDay = (Number(hour) % hourCycle) + (/pm/i.test(text) ? 12 : 0);
   return {
     date: `${year}-${month}-${day}`,
-    time: `${hour === '24' ? '00' : hour}:${minute}`,
+    time: `${String(hourOfDay).padStart(2, '0')}:${minute}`,
   };
 }
 

@@ -26,6 +26,7 @@ import {
   MAX_CONTENT_WIDTH,
   spacing,
 } from '../../constants/theme';
+import { useRegisterOpenSheet } from './SheetProvider';
 import { Text } from './Text';
 
 export type SheetProps = PropsWithChildren<{
@@ -36,6 +37,8 @@ export type SheetProps = PropsWithChildren<{
   onClose(): void;
   /** Drops the side padding, for rows that have their own. */
   hasFullWidthRows?: boolean;
+  /** Leaves drags on the content to a picker wheel, instead of moving the sheet. */
+  hasWheel?: boolean;
 }>;
 
 /** A bottom sheet. Its content renders at the root, outside the screen's own contexts. */
@@ -48,6 +51,7 @@ function OpenSheet({
   message,
   onClose,
   hasFullWidthRows,
+  hasWheel,
   children,
 }: Omit<SheetProps, 'isVisible'>) {
   const styles = useStyles();
@@ -59,6 +63,8 @@ function OpenSheet({
     onClose();
     return true;
   });
+
+  useRegisterOpenSheet();
 
   useEffect(() => {
     const sheet = modal.current;
@@ -87,6 +93,7 @@ function OpenSheet({
       ref={modal}
       stackBehavior="push"
       accessible={false}
+      enableContentPanningGesture={!hasWheel}
       topInset={insets.top + spacing.xl}
       onDismiss={() => isMounted.current && onClose()}
       containerComponent={ModalContainer}

@@ -96,6 +96,7 @@ export function DateInput({
         picker
       ) : (
         <Sheet
+          hasWheel
           title={label}
           isVisible={pendingValue !== null}
           onClose={closePicker}

@@ -65,7 +65,12 @@ export function EnumField<Input extends FieldValues, Output>({
         </View>
         {!isWheel && picker}
       </View>
-      <Sheet title={label} isVisible={isOpen} onClose={() => setIsOpen(false)}>
+      <Sheet
+        hasWheel
+        title={label}
+        isVisible={isOpen}
+        onClose={() => setIsOpen(false)}
+      >
         {picker}
         <Button label={t('common.done')} onPress={() => setIsOpen(false)} />
       </Sheet>
