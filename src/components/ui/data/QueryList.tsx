@@ -93,6 +93,8 @@ export function QueryList<Item>({
       refreshControl={<QueryRefreshControl query={query} />}
       onEndReached={() => query.hasNextPage && query.fetchNextPage?.()}
       onEndReachedThreshold={1}
+      // Each cell that is rendered ahead of the viewport may download a thumbnail.
+      drawDistance={250}
       // New rows arrive at the top, where they must come into view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
