@@ -13,7 +13,7 @@ from nyas.auth.errors import AccessNotGrantedError
 from nyas.auth.models import User, UserSession
 from nyas.auth.schemas import SessionRead
 from nyas.core.context import AppContext
-from nyas.core.database import select_fields
+from nyas.core.database import execute_statement, select_fields
 from nyas.core.errors import NotFoundError, UnauthenticatedError
 from nyas.core.live_events import publish_account_change
 from nyas.core.pagination import Page, PageQuery, fetch_page
@@ -59,8 +59,9 @@ async def authenticate_token(
     session: AsyncSession, *, token: str, secret_key: SecretStr, now: datetime
 ) -> Actor:
     session_id = _decode_token(token, secret_key)
-    connection = await session.connection()
-    result = await connection.execute(SELECT_SESSION_USER, {"session_id": session_id, "now": now})
+    result = await execute_statement(
+        session, SELECT_SESSION_USER, {"session_id": session_id, "now": now}
+    )
     user = result.one_or_none()
     if user is None:
         raise UnauthenticatedError("The session has expired or was revoked")

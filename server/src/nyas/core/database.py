@@ -9,8 +9,10 @@ import asyncpg
 from pydantic import BaseModel
 from sqlalchemy import (
     BigInteger,
+    CursorResult,
     DateTime,
     Enum,
+    Executable,
     MetaData,
     Select,
     SQLColumnExpression,
@@ -101,6 +103,15 @@ async def begin_standalone_transaction(database_url: str) -> AsyncIterator[Async
         await engine.dispose()
 
 
+async def execute_statement(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, object] | None = None
+) -> CursorResult[*tuple[Any, ...]]:
+    """Like `session.execute` for a statement of plain columns, without the cost of ORM loading."""
+    if session.new or session.dirty or session.deleted:
+        await session.flush()
+    return await (await session.connection()).execute(statement, parameters)
+
+
 async def acquire_lock(session: AsyncSession, name: str) -> None:
     """Hold the advisory lock `name` until the transaction ends."""
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
@@ -148,7 +159,7 @@ def select_fields(
 async def fetch_one(
     session: AsyncSession, statement: AnySelect, schema: type[SchemaT], **parameters: object
 ) -> SchemaT:
-    row = (await session.execute(statement, parameters)).mappings().one_or_none()
+    row = (await execute_statement(session, statement, parameters)).mappings().one_or_none()
     if row is None:
         raise NotFoundError(f"No {schema.__name__.removesuffix('Read')} matches the request")
     return schema.model_validate(dict(row))

@@ -10,7 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
-from nyas.core.database import Base
+from nyas.core.database import Base, execute_statement
 from nyas.core.errors import IdConflictError
 from nyas.core.schemas import CreateBody
 
@@ -37,8 +37,8 @@ async def claim_create(session: AsyncSession, body: CreateBody, response: Respon
     content = type(body).__name__ + body.model_dump_json(exclude_defaults=True)
     content_hash = hashlib.sha256(content.encode()).digest()
     # A concurrent insert of the same id waits here until the first transaction ends.
-    connection = await session.connection()
-    if await connection.scalar(INSERT_CLAIM, {"id": body.id, "content_hash": content_hash}):
+    claim = {"id": body.id, "content_hash": content_hash}
+    if (await execute_statement(session, INSERT_CLAIM, claim)).scalar():
         return True
     stored_hash = await session.scalar(
         select(CreateRequest.content_hash).where(CreateRequest.id == body.id)

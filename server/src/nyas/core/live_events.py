@@ -4,6 +4,7 @@ from pydantic import BaseModel
 from sqlalchemy import Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from nyas.core.database import execute_statement
 from nyas.core.permissions import Permission
 
 LIVE_CHANNEL = "nyas_live"
@@ -22,7 +23,7 @@ async def publish_event(
 ) -> None:
     """Send `event_type`, such as "rsvp.created", to `/live` sockets when `session` commits."""
     event = LiveEvent(type=event_type, id=record_id, permission=permission)
-    await session.execute(NOTIFY, {"payload": event.model_dump_json()})
+    await execute_statement(session, NOTIFY, {"payload": event.model_dump_json()})
 
 
 async def publish_account_change(session: AsyncSession, user_id: UUID) -> None:

@@ -12,7 +12,7 @@ from sqlalchemy import Integer, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
-from nyas.core.database import AnySelect, SchemaT
+from nyas.core.database import AnySelect, SchemaT, execute_statement
 from nyas.core.errors import InvalidInputError
 from nyas.core.schemas import ApiModel
 
@@ -44,9 +44,7 @@ async def fetch_page(
     parameters = {**(parameters or {}), "page_limit": query.limit + 1}
     if query.cursor is not None:
         parameters |= _decode_cursor(query.cursor, sort_key)
-    # The connection returns plain rows, a third faster than the session, but does not autoflush.
-    await session.flush()
-    result = await (await session.connection()).execute(statement, parameters)
+    result = await execute_statement(session, statement, parameters)
     field_names = list(result.keys())[: -len(sort_key)]
     rows = result.all()
 

@@ -5,6 +5,7 @@ from collections.abc import Collection
 from sqlalchemy import ARRAY, ColumnElement, Text, Uuid, any_, bindparam, func, or_, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from nyas.core.database import execute_statement
 from nyas.core.search import build_pattern
 from nyas.donations.models import DailyTotal, Donation
 from nyas.donations.schemas import DonationFilter
@@ -36,9 +37,8 @@ async def resolve_filter(session: AsyncSession, ledger_filter: DonationFilter) -
     parameters = ledger_filter.model_dump(include=COLUMN_FIELDS, exclude_none=True)
     if ledger_filter.search:
         pattern = build_pattern(ledger_filter.search)
-        connection = await session.connection()
-        await connection.execute(DISABLE_PLAN_CACHE)
-        result = await connection.execute(SELECT_MATCHES, {"pattern": pattern})
+        await execute_statement(session, DISABLE_PLAN_CACHE)
+        result = await execute_statement(session, SELECT_MATCHES, {"pattern": pattern})
         parameters["donor_ids"], reference_count = result.one()
         if reference_count:
             parameters["pattern"] = pattern

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas.auth.models import User
 from nyas.campaigns.models import Campaign, CampaignTotal
-from nyas.core.database import AnySelect, fetch_one, select_fields
+from nyas.core.database import AnySelect, execute_statement, fetch_one, select_fields
 from nyas.core.pagination import fetch_page
 from nyas.donations import filters
 from nyas.donations.models import DailyTotal, Donation
@@ -65,8 +65,7 @@ async def list_donations(session: AsyncSession, query: DonationQuery) -> Donatio
 async def fetch_totals(
     session: AsyncSession, statement: AnySelect, parameters: Mapping[str, object]
 ) -> DonationTotals:
-    connection = await session.connection()
-    donation_count, total_amount = (await connection.execute(statement, parameters)).one()
+    donation_count, total_amount = (await execute_statement(session, statement, parameters)).one()
     return DonationTotals(donation_count=donation_count or 0, total_amount=total_amount or 0)
 
 

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas.campaigns.models import Campaign
 from nyas.core.audit import add_audit_entry
-from nyas.core.database import apply_changes, get_record
+from nyas.core.database import apply_changes, execute_statement, get_record
 from nyas.core.errors import InvalidInputError
 from nyas.core.live_events import publish_event
 from nyas.core.permissions import Actor, Permission
@@ -236,7 +236,9 @@ def _check_date(donation_date: date, now: datetime) -> None:
 async def _check_campaign(session: AsyncSession, campaign_id: UUID | None) -> None:
     if campaign_id is None:
         return
-    campaign = (await session.execute(SELECT_CAMPAIGN, {"id": campaign_id})).one_or_none()
+    campaign = (
+        await execute_statement(session, SELECT_CAMPAIGN, {"id": campaign_id})
+    ).one_or_none()
     if campaign is None:
         message = f"No campaign has id {campaign_id}"
         raise InvalidInputError(message, fields={"campaignId": "not_found"})
