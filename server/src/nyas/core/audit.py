@@ -66,8 +66,8 @@ def add_audit_entry(
             entity_id=entity_id,
             entity_label=entity_label,
             action=action,
-            old_values=_serialize_values(old_values or {}),
-            new_values=_serialize_values(new_values or {}),
+            old_values=serialize_values(old_values or {}),
+            new_values=serialize_values(new_values or {}),
         )
     )
 
@@ -97,5 +97,5 @@ def apply_audited_changes(
     return bool(old_values)
 
 
-def _serialize_values(values: Mapping[str, object]) -> dict[str, Any]:
+def serialize_values(values: Mapping[str, object]) -> dict[str, Any]:
     return {to_camel(name): to_jsonable_python(value) for name, value in values.items()}

@@ -19,6 +19,7 @@ from nyas.donations.errors import (
     DonationHasReceiptError,
     DonationVoidedError,
 )
+from nyas.donations.insertion import insert_audited_donation
 from nyas.donations.models import Donation
 from nyas.donations.schemas import (
     DonationCreate,
@@ -40,10 +41,10 @@ SELECT_CAMPAIGN = select(Campaign.title, Campaign.active).where(Campaign.id == b
 
 async def create_donation(
     session: AsyncSession, *, body: DonationCreate, actor: Actor, now: datetime
-) -> Donation:
+) -> None:
     await _check_campaign(session, body.campaign_id)
     donor = await _resolve_donor(session, body, body.is_donation_box, actor, now)
-    return await _insert_donation(session, body, donor, actor, now)
+    await _insert_donation(session, body, donor, actor, now)
 
 
 async def reenter_donation(
@@ -173,7 +174,7 @@ async def _insert_donation(
     actor: Actor,
     now: datetime,
     replaces_id: UUID | None = None,
-) -> Donation:
+) -> None:
     donation_date = body.date or now.date()
     _check_date(donation_date, now)
     values = body.model_dump(exclude=NON_COLUMN_FIELDS) | {
@@ -181,13 +182,18 @@ async def _insert_donation(
         "donor_id": donor and donor.id,
         "replaces_id": replaces_id,
     }
-    donation = Donation(id=body.id, created_at=now, created_by=actor.user_id, **values)
+    columns = values | {
+        "id": body.id,
+        "created_at": now,
+        "created_by": actor.user_id,
+        "voided": False,
+    }
     new_values = {name: value for name, value in values.items() if value}
-    if await check_cash_limit(session, donation, body.cash_limit_acknowledged):
+    if await check_cash_limit(session, Donation(**columns), body.cash_limit_acknowledged):
         new_values["cash_limit_acknowledged"] = True
-    session.add(donation)
-    await record_change(session, donation, "created", actor=actor, now=now, new_values=new_values)
-    return donation
+    await insert_audited_donation(
+        session, columns=columns, donor_name=donor.name if donor else "", audited_values=new_values
+    )
 
 
 async def _apply_edit(
