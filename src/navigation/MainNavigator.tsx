@@ -18,7 +18,7 @@ import { DrawerContent } from './DrawerContent';
 import { useModules } from './modules';
 import { TabBar } from './TabBar';
 
-type TabParamList = Record<ModuleName, undefined>;
+type TabParamList = Record<ModuleName, { fromDashboard: true } | undefined>;
 type DrawerParamList = { Modules: NavigatorScreenParams<TabParamList> };
 
 const Drawer = createDrawerNavigator<DrawerParamList>();

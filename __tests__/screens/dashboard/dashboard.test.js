@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp, server, waitUntilGone } from '../../support/app';
+import {
+  fill,
+  press,
+  renderApp,
+  server,
+  waitUntilGone,
+} from '../../support/app';
 
 const DONATION = { donorName: 'Anita', amount: 501_00, method: 'upi' };
 
@@ -51,4 +57,45 @@ test('a queue card opens its module', async () => {
   expect(
     await screen.findByRole('heading', { name: 'Registrations' }),
   ).toBeOnTheScreen();
+});
+
+test('the testimonials card opens the testimonials tab', async () => {
+  await renderApp(await server.signIn('super_admin'));
+
+  await press('Pending testimonials: 0');
+
+  expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+});
+
+test('a queue card selects its queue in a module that was left on another tab', async () => {
+  await renderApp(await server.signIn('moderator'));
+  await press('Pending volunteers: 0');
+  await press(/^Approved/, 'tab');
+  await press('Home', 'tab');
+
+  await press('Pending volunteers: 0');
+
+  expect(await screen.findByText('No applications waiting')).toBeOnTheScreen();
+});
+
+test('the tab bar keeps the tab on which a module was left', async () => {
+  await renderApp(await server.signIn('moderator'));
+  await press('Pending volunteers: 0');
+  await press(/^Approved/, 'tab');
+  await press('Home', 'tab');
+
+  await press('Volunteers', 'tab');
+
+  expect(screen.getByRole('tab', { name: /^Approved/ })).toBeSelected();
+});
+
+test("the checklist's staff step adds a user with a staff role", async () => {
+  await renderApp(await server.signIn('super_admin'));
+  await press(/^Add your staff/);
+  await fill('E-mail', 'gopal@example.org');
+  await fill('Name', 'Gopal');
+
+  await press('Save');
+
+  expect(await screen.findByText('1 of 3 done')).toBeOnTheScreen();
 });

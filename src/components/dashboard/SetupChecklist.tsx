@@ -19,7 +19,7 @@ export function SetupChecklist({ setup }: { setup: SetupProgress }) {
       name: 'staff',
       icon: icons.UserPlus,
       isDone: setup.hasOtherStaff,
-      open: () => navigation.navigate('UserForm', {}),
+      open: () => navigation.navigate('UserForm', { initialRole: 'moderator' }),
     },
     {
       name: 'donation',

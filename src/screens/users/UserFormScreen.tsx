@@ -9,7 +9,7 @@ import { z } from 'zod';
 
 import { hasErrorCode } from '../../api/errors';
 import fieldLimits from '../../api/fieldLimits.json';
-import { roleValues, type UserRead } from '../../api/schema';
+import { roleValues, type Role, type UserRead } from '../../api/schema';
 import { useCreateUser, useUpdateUser } from '../../api/users';
 import {
   EnumField,
@@ -38,11 +38,11 @@ type Outcome = { existingUserId?: string };
 
 export function UserFormScreen({
   route,
-}: StaticScreenProps<{ user?: UserRead }>) {
+}: StaticScreenProps<{ user?: UserRead; initialRole?: Role }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const { user } = route.params;
+  const { user, initialRole = 'devotee' } = route.params;
   const isSelf = useSession().account.id === user?.id;
   const createUser = useCreateUser();
   const updateUser = useUpdateUser();
@@ -50,7 +50,7 @@ export function UserFormScreen({
     email: user?.email ?? '',
     name: user?.name ?? '',
     phone: formatPhone(user?.phone ?? ''),
-    role: user?.role ?? 'devotee',
+    role: user?.role ?? initialRole,
   });
   const { control } = form;
   const role = useWatch({ control, name: 'role' });
