@@ -14,8 +14,15 @@ export function getErrorText(error: unknown): string {
   return t(key, { defaultValue, replace: { ...error.params, minutes } });
 }
 
-/** Returns the reason for which a form rule or the server refused a field, in the user's words. */
-export function getFieldErrorText(reason: string | undefined): string {
-  const key: string = `fieldErrors.${reason}`;
-  return t(key, { defaultValue: t('fieldErrors.invalid') });
+/**
+ * Returns the reason for which a form rule or the server refused a field, in the user's words.
+ * `reason` may end in the violated limit, as in "above_maximum:20".
+ */
+export function getFieldErrorText(reason = 'invalid'): string {
+  const [name, limit] = reason.split(':');
+  const key: string = `fieldErrors.${name}`;
+  return t(key, {
+    defaultValue: t('fieldErrors.invalid'),
+    replace: { limit: Number(limit) },
+  });
 }

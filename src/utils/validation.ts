@@ -8,6 +8,11 @@ import { normalizeDigits, parseRupees } from './numbers';
 
 type TextLimits = { maxLength: number };
 type NumberLimits = { minimum?: number; maximum: number };
+type NumberReasons = {
+  invalid: string;
+  belowMinimum: string;
+  aboveMaximum: string;
+};
 
 const convertBlankToNull = (text: string) => text || null;
 
@@ -30,27 +35,32 @@ export function buildOptionalText(limits: TextLimits) {
 
 function buildNumber(
   parse: (text: string) => number | null,
-  reason: string,
+  reasons: NumberReasons,
   limits: Required<NumberLimits>,
 ) {
   return z
     .string()
     .trim()
-    .refine(text => text === '' || parse(text) !== null, reason)
+    .refine(text => text === '' || parse(text) !== null, reasons.invalid)
     .transform(parse)
     .refine(
       value => value === null || value >= limits.minimum,
-      'greater_than_equal',
+      reasons.belowMinimum,
     )
     .refine(
       value => value === null || value <= limits.maximum,
-      'less_than_equal',
+      reasons.aboveMaximum,
     );
 }
 
 /** Typed rupees become paise, and empty text becomes null. */
 export function buildOptionalAmount({ minimum = 1, maximum }: NumberLimits) {
-  return buildNumber(parseRupees, 'invalid_amount', { minimum, maximum });
+  const reasons = {
+    invalid: 'invalid_amount',
+    belowMinimum: 'greater_than_equal',
+    aboveMaximum: 'less_than_equal',
+  };
+  return buildNumber(parseRupees, reasons, { minimum, maximum });
 }
 
 export function buildAmount(limits: NumberLimits) {
@@ -63,7 +73,12 @@ function parseInteger(text: string): number | null {
 }
 
 export function buildOptionalInteger({ minimum = 0, maximum }: NumberLimits) {
-  return buildNumber(parseInteger, 'invalid_integer', { minimum, maximum });
+  const reasons = {
+    invalid: 'invalid_integer',
+    belowMinimum: `below_minimum:${minimum}`,
+    aboveMaximum: `above_maximum:${maximum}`,
+  };
+  return buildNumber(parseInteger, reasons, { minimum, maximum });
 }
 
 export function buildInteger(limits: NumberLimits) {

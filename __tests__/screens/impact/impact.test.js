@@ -76,6 +76,17 @@ describe('as a Content Editor', () => {
     expect((await server.get('/public/impact/bio')).body).toBe('Born in 1952.');
   });
 
+  test('an empty biography is not reported as published', async () => {
+    await openImpact(editor);
+
+    await press('Write the biography');
+    await press('Save and publish');
+
+    expect(
+      await screen.findByText('Devotees see no biography'),
+    ).toBeOnTheScreen();
+  });
+
   test.each([
     ['Keep editing', 'Theirs'],
     ['Replace it with mine', 'Mine'],

@@ -118,6 +118,14 @@ test('a ledger without a method column takes the chosen method', async () => {
   expect(await screen.findByText('7 April 2026 · Cheque')).toBeOnTheScreen();
 });
 
+test('a ledger without a method column says why it cannot continue', async () => {
+  await chooseFile(['Date,Name,Amount', '07/04/2026,Hema Rao,101']);
+
+  expect(
+    await screen.findByText(/Choose a method to continue/),
+  ).toBeOnTheScreen();
+});
+
 test('an unreadable file is refused with the row at fault', async () => {
   await chooseFile([HEADER, '07/04/2026,"Hema Rao,101,Cash']);
 

@@ -68,9 +68,8 @@ export function ColumnsStep({
     result.errors.some(
       ({ code, field }) => code === 'missing_value' && field === 'method',
     );
-  const canContinue =
-    missingFields.length === 0 &&
-    (isMapped('method') || defaultMethod !== undefined);
+  const needsMethod = !isMapped('method') && defaultMethod === undefined;
+  const canContinue = missingFields.length === 0 && !needsMethod;
 
   function submitChoices() {
     const isChanged =
@@ -133,7 +132,10 @@ export function ColumnsStep({
         />
       )}
       {hasRowsWithoutMethod && (
-        <Field label={t('ledgerImport.columns.defaultMethod')}>
+        <Field
+          label={t('ledgerImport.columns.defaultMethod')}
+          hint={needsMethod ? t('ledgerImport.columns.methodHint') : undefined}
+        >
           <ChoiceChips
             options={paymentMethodValues.map(value => ({
               value,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { VolunteerRead, VolunteerStatus } from '../../api/schema';
-import { spacing, type Tone } from '../../constants/theme';
+import { spacing, type Tone, TOUCH_TARGET } from '../../constants/theme';
 import { formatTimeAgo } from '../../utils/dateFormats';
 import { formatPhone } from '../../utils/phones';
 import {
@@ -51,7 +51,7 @@ export function ApplicationCard({
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
-      <Touchable onPress={onPress} style={styles.card}>
+      <Touchable onPress={onPress} style={[styles.card, styles.summary]}>
         <Row gap="md">
           <Avatar name={volunteer.name} />
           <Row grow justify="space-between" gap="xs" wrap>
@@ -107,5 +107,6 @@ export function VolunteerRow({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.md },
+  summary: { minHeight: TOUCH_TARGET },
   applicant: { flexShrink: 1 },
 });

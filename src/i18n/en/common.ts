@@ -149,6 +149,8 @@ export const common = {
       'This has a character that can’t be used. Type it again instead of pasting.',
     greater_than_equal: 'This is too small.',
     less_than_equal: 'This is over the limit.',
+    below_minimum: 'Enter {{limit, grouped}} or more.',
+    above_maximum: 'Enter {{limit, grouped}} or less.',
     invalid_amount: 'Enter an amount like 1,100 or 501.50.',
     invalid_integer: 'Enter a whole number.',
     invalid_email: 'Enter an address like name@example.org.',

@@ -46,6 +46,7 @@ export const donations = {
       addAnother: 'Add another donation',
       viewDonor: 'Donor’s details and history',
       history: 'Changes to this donation',
+      showAll: 'Show all donations',
       importLedger: 'Import an old ledger',
       reenter: {
         action: 'Void and re-enter',

@@ -146,6 +146,7 @@ export const people = {
     },
     registrations: {
       add: 'Add registration',
+      added: '{{name}} added to New',
       search: 'Name, phone or session',
       programme: 'Programme',
       session: 'Session',

@@ -36,6 +36,7 @@ export const showcase = {
         emptyHint: 'Tell devotees about the life of your spiritual head.',
         save: 'Save and publish',
         saved: 'Biography published',
+        cleared: 'Devotees see no biography',
         conflict: {
           title: 'Replace the newer biography?',
           replace: 'Replace it with mine',

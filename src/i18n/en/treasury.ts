@@ -184,6 +184,8 @@ export const treasury = {
           'Only this sheet is imported. Repeat the import for each of the others.',
         missing: 'Choose the column for: {{fields}}.',
         defaultMethod: 'Method for rows that give none',
+        methodHint:
+          'The file has no method column. Choose a method to continue.',
         question: 'What is in “{{title}}”?',
         unnamed: 'Column {{letters}}',
         noSamples: 'Empty in the first rows',

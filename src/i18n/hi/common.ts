@@ -148,6 +148,8 @@ export const common: typeof english = {
       'इसमें ऐसा अक्षर है जो नहीं चल सकता। चिपकाने के बजाय दोबारा लिखें।',
     greater_than_equal: 'यह बहुत कम है।',
     less_than_equal: 'यह सीमा से अधिक है।',
+    below_minimum: '{{limit, grouped}} या उससे अधिक लिखें।',
+    above_maximum: '{{limit, grouped}} या उससे कम लिखें।',
     invalid_amount: 'राशि ऐसे लिखें: 1,100 या 501.50।',
     invalid_integer: 'पूरी संख्या लिखें।',
     invalid_email: 'पता ऐसे लिखें: name@example.org।',

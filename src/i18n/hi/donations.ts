@@ -48,6 +48,7 @@ export const donations: typeof english = {
       addAnother: 'एक और दान जोड़ें',
       viewDonor: 'दानदाता का विवरण और इतिहास',
       history: 'इस दान में हुए बदलाव',
+      showAll: 'सभी दान दिखाएँ',
       importLedger: 'पुरानी बही आयात करें',
       reenter: {
         action: 'निरस्त कर फिर दर्ज करें',

@@ -146,6 +146,7 @@ export const people: typeof english = {
     },
     registrations: {
       add: 'पंजीकरण जोड़ें',
+      added: '{{name}} को नए पंजीकरणों में जोड़ा गया',
       search: 'नाम, फ़ोन या सत्र',
       programme: 'कार्यक्रम',
       session: 'सत्र',

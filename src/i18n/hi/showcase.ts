@@ -36,6 +36,7 @@ export const showcase: typeof english = {
         emptyHint: 'भक्तों को गुरुजी के जीवन के बारे में बताएँ।',
         save: 'सहेजें और प्रकाशित करें',
         saved: 'जीवनी प्रकाशित हो गई',
+        cleared: 'भक्तों को कोई जीवनी नहीं दिखेगी',
         conflict: {
           title: 'नई जीवनी की जगह अपनी रखें?',
           replace: 'मेरी वाली रखें',

@@ -181,6 +181,7 @@ export const treasury: typeof english = {
         sheetHint: 'केवल यही शीट आयात होगी। बाकी हर शीट के लिए आयात दोहराएँ।',
         missing: 'इनके लिए कॉलम चुनें: {{fields}}।',
         defaultMethod: 'जिन पंक्तियों में माध्यम नहीं है, उनका माध्यम',
+        methodHint: 'फ़ाइल में माध्यम का कॉलम नहीं है। आगे बढ़ने के लिए माध्यम चुनें।',
         question: '“{{title}}” में क्या है?',
         unnamed: 'कॉलम {{letters}}',
         noSamples: 'शुरुआती पंक्तियों में खाली',

@@ -52,7 +52,8 @@ export function BioFormScreen({ route }: StaticScreenProps<{ bio: BioRead }>) {
       const currentVersion = Number(error.params.version);
       await updateBio.mutateAsync({ ...values, version: currentVersion });
     }
-    showToast(t('impact.bio.saved'));
+    const isEmpty = !values.body && !values.photoKey;
+    showToast(t(isEmpty ? 'impact.bio.cleared' : 'impact.bio.saved'));
   }
 
   return (

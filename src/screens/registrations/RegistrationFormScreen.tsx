@@ -59,7 +59,7 @@ export function RegistrationFormScreen({
 
   async function save(values: z.output<typeof schema>, id: string) {
     await createRegistration.mutateAsync({ ...values, id });
-    showToast(t('people.added', { name: values.name }));
+    showToast(t('registrations.added', { name: values.name }));
   }
 
   return (
