@@ -1,5 +1,6 @@
 import { api, type QueryOf } from './client';
 import { useApiMutation, useApiQuery, type PagedSource } from './hooks';
+import { addListedRecord } from './listedRecords';
 import type {
   DonationCreate,
   DonationMove,
@@ -23,14 +24,14 @@ export const getLedgerSource = (
     api.get('/donations', { query: { ...filter, ...page }, signal }),
 });
 
-export const useDonation = (id: string) =>
-  useApiQuery(
+export function useDonation(id: string, listedDonation?: DonationRead) {
+  const query = useApiQuery(
     getDonationKey({ id }),
     signal => api.get('/donations/{id}', { path: { id }, signal }),
-    {
-      changesWith: ['donor', 'campaign'],
-    },
+    { changesWith: ['donor', 'campaign'] },
   );
+  return addListedRecord(query, listedDonation);
+}
 
 export const useDonationReplacement = ({ id, voided }: DonationRead) =>
   useApiQuery(

@@ -5,6 +5,7 @@ import {
   type Page,
   type PagedSource,
 } from './hooks';
+import { addListedRecord } from './listedRecords';
 import type { DonorRead, DonorUpdate } from './schema';
 
 export type DonorFilter = Omit<QueryOf<'/donors'>, 'cursor' | 'limit'>;
@@ -25,12 +26,14 @@ export const getDonorSource = (
     api.get('/donors', { query: { ...filter, ...page }, signal }),
 });
 
-export const useDonor = (id: string) =>
-  useApiQuery(
+export function useDonor(id: string, listedDonor?: DonorRead) {
+  const query = useApiQuery(
     getDonorKey({ id }),
     signal => api.get('/donors/{id}', { path: { id }, signal }),
     { changesWith },
   );
+  return addListedRecord(query, listedDonor);
+}
 
 export const useDonorTaxYears = (id: string) =>
   useApiQuery(

@@ -1,5 +1,6 @@
 import { api, type QueryOf } from './client';
 import { useApiMutation, useApiQuery, usePagedQuery } from './hooks';
+import { addListedRecord } from './listedRecords';
 import type {
   EventCreate,
   EventUpdate,
@@ -54,14 +55,18 @@ export const useEvent = (id: string) =>
     api.get('/events/{id}', { path: { id }, signal }),
   );
 
-export function useOccurrence(key: OccurrenceKey) {
+export function useOccurrence(
+  key: OccurrenceKey,
+  listedOccurrence?: OccurrenceRead,
+) {
   const path = getOccurrencePath(key);
-  return useApiQuery(
+  const query = useApiQuery(
     ['event', 'occurrence', path],
     signal =>
       api.get('/events/{id}/occurrences/{occurrenceDate}', { path, signal }),
     { changesWith: ['rsvp'] },
   );
+  return addListedRecord(query, listedOccurrence);
 }
 
 /** Never cached: a confirmation must name the RSVPs of this moment. */

@@ -1,5 +1,9 @@
 /** For resources whose list rows are whole records, so that a row and its detail are the same. */
-import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import {
+  useQueryClient,
+  type InfiniteData,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useApiMutation, useApiQuery, type Page } from './hooks';
 
@@ -8,20 +12,38 @@ type Identified = { id: string };
 const getDetailKey = (resource: string, id: string) =>
   [resource, 'detail', id] as const;
 
-/** Shows `listedRecord` until the server answers, so a detail opens at once and offline. */
 export function useRecordQuery<Item extends Identified>(
   resource: string,
   id: string,
   fetchRecord: (signal: AbortSignal) => Promise<Item>,
   listedRecord?: Item,
 ) {
-  const { data, error, isPaused, isStale, isFetchedAfterMount, refetch } =
-    useApiQuery(getDetailKey(resource, id), fetchRecord);
+  return addListedRecord(
+    useApiQuery(getDetailKey(resource, id), fetchRecord),
+    listedRecord,
+  );
+}
+
+/** Shows `listedRecord` until the server answers, so a detail opens at once and offline. */
+export function addListedRecord<Item>(
+  query: UseQueryResult<Item>,
+  listedRecord?: Item,
+) {
+  const {
+    data,
+    error,
+    isFetching,
+    isPaused,
+    isStale,
+    isFetchedAfterMount,
+    refetch,
+  } = query;
   // A detail that was cached earlier can be older than the row that was just pressed.
   const isCurrent = isFetchedAfterMount || !isStale;
   return {
     data: isCurrent ? (data ?? listedRecord) : (listedRecord ?? data),
     error,
+    isFetching,
     isPaused,
     refetch,
   };

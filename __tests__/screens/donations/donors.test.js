@@ -4,6 +4,7 @@ import {
   fill,
   press,
   server,
+  setConnected,
   waitForSharedFile,
   waitUntilGone,
 } from '../../support/app';
@@ -183,4 +184,15 @@ test('a voided donation links to its correction', async () => {
   expect(
     await screen.findByText('Voided entry that this replaces'),
   ).toBeOnTheScreen();
+});
+
+test('a listed donor opens offline', async () => {
+  await createDonation(admin);
+  const adapters = await openDonors();
+  await screen.findByText('Anita Deshpande');
+  await setConnected(adapters, false);
+
+  await press(/Anita Deshpande/);
+
+  expect(await screen.findByText('Giving history')).toBeOnTheScreen();
 });

@@ -148,3 +148,23 @@ test('an offline export of an incomplete list gives its row count and is named p
 
   expect((await waitForSharedFile(adapters)).name).toMatch(/-partial\.csv$/);
 });
+
+test('a listed donation opens offline', async () => {
+  await addDonation({ paymentReference: 'UPI-4821' });
+  const adapters = await openLedger();
+  await screen.findByText('Anita');
+  await setConnected(adapters, false);
+
+  await press(/Anita/);
+
+  expect(await screen.findByText('UPI · UPI-4821')).toBeOnTheScreen();
+});
+
+test('an empty period links to the donations outside it', async () => {
+  await addDonation({ date: '2026-04-05' });
+  await openLedger();
+
+  await press('Show all donations');
+
+  expect(await screen.findByText('Anita')).toBeOnTheScreen();
+});

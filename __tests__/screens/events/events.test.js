@@ -92,6 +92,17 @@ describe('calendar', () => {
 
     expect(screen.getByRole('button', { name: 'New event' })).toBeDisabled();
   });
+
+  test('a listed event opens offline', async () => {
+    await createEvent(editor, { description: 'Bring a mat' });
+    const adapters = await openCalendar(editor);
+    await screen.findByText('Main hall');
+    await setConnected(adapters, false);
+
+    await press(/Satsang/);
+
+    await expectText('Bring a mat');
+  });
 });
 
 describe('form', () => {
@@ -101,6 +112,15 @@ describe('form', () => {
     await press('New event');
     await fill('Title', 'Hanuman Chalisa');
   }
+
+  test('a capacity of 0 is refused with the minimum', async () => {
+    await startEvent();
+    await fill('Capacity', '0');
+
+    await press('Save');
+
+    await expectText('Enter 1 or more.');
+  });
 
   test('a new series opens with its repeat and end date', async () => {
     await startEvent();

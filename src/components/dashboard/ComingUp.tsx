@@ -110,7 +110,11 @@ function OccurrenceRow({ occurrence }: { occurrence: OccurrenceRead }) {
       title={title}
       subtitle={[formatTime(start), detail].filter(Boolean).join(' · ')}
       onPress={() =>
-        navigation.navigate('EventDetail', { eventId, occurrenceDate })
+        navigation.navigate('EventDetail', {
+          eventId,
+          occurrenceDate,
+          occurrence,
+        })
       }
     />
   );

@@ -62,7 +62,11 @@ export function OccurrenceRow({ occurrence, date }: Props) {
       }
       trailing={<OccurrenceBadge occurrence={occurrence} />}
       onPress={() =>
-        navigation.navigate('EventDetail', { eventId, occurrenceDate })
+        navigation.navigate('EventDetail', {
+          eventId,
+          occurrenceDate,
+          occurrence,
+        })
       }
     />
   );

@@ -36,6 +36,7 @@ import { formatDate, formatDateTime } from '../../utils/dateFormats';
 
 type Params = {
   id: string;
+  donation?: DonationRead;
   /** Set by "Save and generate receipt". */
   generatesReceipt?: boolean;
 };
@@ -44,7 +45,7 @@ export function DonationDetailScreen({ route }: StaticScreenProps<Params>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, generatesReceipt = false } = route.params;
-  const query = useDonation(id);
+  const query = useDonation(id, route.params.donation);
   // The request holds for one attempt; a later receipt needs the user's confirmation.
   const [isReceiptRequested, setIsReceiptRequested] =
     useState(generatesReceipt);

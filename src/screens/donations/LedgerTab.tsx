@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useCampaigns } from '../../api/campaigns';
+import { useDashboard } from '../../api/dashboard';
 import { getLedgerSource } from '../../api/donations';
 import { usePagedQuery } from '../../api/hooks';
 import { canGetReceipt } from '../../api/receipts';
@@ -54,6 +55,7 @@ export function LedgerTab(screenProps: TabScreenProps) {
   const filter = { search, campaignId, method, ...getPeriodRange(period) };
   const ledger = usePagedQuery(getLedgerSource(filter));
   const totals = ledger.firstPage?.totals;
+  const hasDonation = useDashboard().data?.setup?.hasDonation;
   const mayLackReceipts =
     ledger.hasNextPage || ledger.data?.some(canGetReceipt);
   const campaignOptions =
@@ -62,8 +64,8 @@ export function LedgerTab(screenProps: TabScreenProps) {
       label: title,
     })) ?? [];
 
-  const openDonation = ({ id }: DonationRead) =>
-    navigation.navigate('DonationDetail', { id });
+  const openDonation = (donation: DonationRead) =>
+    navigation.navigate('DonationDetail', { id: donation.id, donation });
   const addAction = {
     label: t('donations.add'),
     onPress: () => navigation.navigate('DonationForm', {}),
@@ -79,6 +81,7 @@ export function LedgerTab(screenProps: TabScreenProps) {
       action: addAction,
     },
   };
+  const isPeriodEmpty = ledger.data?.length === 0 && !listProps.isFiltered;
   const isTable = view === 'table';
 
   return (
@@ -142,7 +145,14 @@ export function LedgerTab(screenProps: TabScreenProps) {
               {t('donations.count', { count: totals.donationCount })}
             </Text>
           </Column>
-          {ledger.data?.length === 0 && !listProps.isFiltered && (
+          {isPeriodEmpty && hasDonation && period !== 'allTime' && (
+            <Button
+              label={t('donations.showAll')}
+              variant="link"
+              onPress={() => setChosenPeriod('allTime')}
+            />
+          )}
+          {isPeriodEmpty && !hasDonation && (
             <Button
               label={t('donations.importLedger')}
               icon={icons.FileUp}

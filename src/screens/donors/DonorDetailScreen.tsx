@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { getLedgerSource } from '../../api/donations';
 import { useDonor } from '../../api/donors';
 import { usePagedQuery } from '../../api/hooks';
+import type { DonorRead } from '../../api/schema';
 import {
   DonationAmount,
   describeDonation,
@@ -26,11 +27,11 @@ import { formatDate } from '../../utils/dateFormats';
 
 export function DonorDetailScreen({
   route,
-}: StaticScreenProps<{ id: string }>) {
+}: StaticScreenProps<{ id: string; donor?: DonorRead }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id } = route.params;
-  const donorQuery = useDonor(id);
+  const donorQuery = useDonor(id, route.params.donor);
   const history = usePagedQuery(getLedgerSource({ donorId: id }));
   const loadedDonor = donorQuery.data;
 
@@ -81,7 +82,10 @@ export function DonorDetailScreen({
                 }
                 onPress={() =>
                   navigation.dispatch(
-                    StackActions.push('DonationDetail', { id: donation.id }),
+                    StackActions.push('DonationDetail', {
+                      id: donation.id,
+                      donation,
+                    }),
                   )
                 }
               />

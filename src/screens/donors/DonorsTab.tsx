@@ -56,7 +56,9 @@ export function DonorsTab(screenProps: TabScreenProps) {
         renderItem={donor => (
           <DonorRow
             donor={donor}
-            onPress={() => navigation.navigate('DonorDetail', { id: donor.id })}
+            onPress={() =>
+              navigation.navigate('DonorDetail', { id: donor.id, donor })
+            }
           />
         )}
         empty={

@@ -5,6 +5,7 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { useEvent, useOccurrence, type OccurrenceKey } from '../../api/events';
+import type { OccurrenceRead } from '../../api/schema';
 import {
   EditEventButton,
   EventMenuButton,
@@ -33,11 +34,11 @@ import { ExportButton } from '../../exports/ExportButton';
 
 export function EventDetailScreen({
   route: { params },
-}: StaticScreenProps<OccurrenceKey>) {
+}: StaticScreenProps<OccurrenceKey & { occurrence?: OccurrenceRead }>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const occurrenceQuery = useOccurrence(params);
+  const occurrenceQuery = useOccurrence(params, params.occurrence);
   const loadedOccurrence = getVisibleData(occurrenceQuery);
   const event = useEvent(params.eventId).data;
   const { listProps, filter, addAction, ...attendees } = useAttendees(params, {
