@@ -1,4 +1,5 @@
 // Usage: npm run screenshots -- [NAME_PATTERN] [--variant light,dark,small,tablet,large-text,hindi]
+// A plus sign combines variants: dark+hindi+large-text.
 // Runs the tours in ./tours over the demo data and writes screenshots/<variant>/<name>.png.
 const fs = require('node:fs');
 const path = require('node:path');
@@ -46,7 +47,10 @@ async function waitUntilSettled(page) {
 }
 
 async function runTour(preview, tour, variantName) {
-  const { fontScale, language, ...contextOptions } = VARIANTS[variantName];
+  const { fontScale, language, ...contextOptions } = Object.assign(
+    {},
+    ...variantName.split('+').map(name => VARIANTS[name]),
+  );
   const { role = 'super_admin' } = tour;
   const app = await preview.openPage(role, {
     deviceScaleFactor: 1.5,
