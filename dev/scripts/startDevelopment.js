@@ -11,7 +11,7 @@ function checkServerPackages() {
   const { status } = spawnSync(PYTHON_PATH, ['-c', 'import fastapi, nyas']);
   if (status !== 0) {
     console.error(
-      "The server's packages are missing. Run: poetry -C server install",
+      "The server's packages are missing. Run: poetry -P server install",
     );
     process.exit(1);
   }
