@@ -25,6 +25,6 @@ module.exports = {
     './__tests__/support/mockNativeViews.js',
   ],
   setupFilesAfterEnv: ['./__tests__/support/setupTests.js'],
-  maxWorkers: '50%',
+  maxWorkers: 2,
   testTimeout: 120_000,
 };

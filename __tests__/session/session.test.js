@@ -31,8 +31,11 @@ async function syncLedger() {
   return adapters;
 }
 
-async function relaunchOffline(adapters) {
+async function relaunchOffline(adapters, launchTime) {
   screen.unmount();
+  if (launchTime) {
+    await setTime(launchTime);
+  }
   adapters.network.setConnected(false);
   await renderApp(null, { adapters });
 }
@@ -82,9 +85,8 @@ test('storage holds no donor name and no token in the clear', async () => {
 
 test('seven days without the server erase the cache', async () => {
   const adapters = await syncLedger();
-  await setTime('2027-01-17T09:31:00+05:30');
 
-  await relaunchOffline(adapters);
+  await relaunchOffline(adapters, '2027-01-17T09:31:00+05:30');
 
   expect(await screen.findByText('Not on this phone yet')).toBeOnTheScreen();
   expect(listCacheKeys(adapters)).toEqual([]);

@@ -3,7 +3,7 @@ import axios, { type AxiosError, type AxiosRequestConfig } from 'axios';
 import { ApiError, type ErrorCode } from './errors';
 import type { ErrorResponse } from './schema';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 const PROXY_ERROR_CODES: Record<number, ErrorCode> = {
   413: 'too_large',
   502: 'unreachable',
@@ -21,7 +21,17 @@ export type Connection = {
   onResult(error: ApiError | null): void;
 };
 
-let connection: Connection = { serverAddress: '', token: null, onResult() {} };
+const NO_CONNECTION: Connection = {
+  serverAddress: '',
+  token: null,
+  onResult() {},
+};
+
+let connection = NO_CONNECTION;
+
+export function clearConnection(): void {
+  connection = NO_CONNECTION;
+}
 
 export function setConnection(newConnection: Connection): void {
   connection = newConnection;

@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Adapters } from '../adapters/types';
 import { endCurrentSession } from '../api/account';
 import { hasErrorCode, type ApiError } from '../api/errors';
-import { setConnection } from '../api/http';
+import { clearConnection, setConnection } from '../api/http';
 import { createQueryClient } from '../api/queryClient';
 import type { AccountRead } from '../api/schema';
 import { startConnectivityMonitor } from '../offline/connectivity';
@@ -63,6 +63,7 @@ export class SessionController {
   }
 
   stop(): void {
+    clearConnection();
     this.stopMonitor();
     this.closeCache();
   }

@@ -28,6 +28,7 @@ import {
 } from '../../constants/theme';
 import { useRegisterOpenSheet } from './SheetProvider';
 import { Text } from './Text';
+import { hideToast } from './toast';
 
 export type SheetProps = PropsWithChildren<{
   title: string;
@@ -70,6 +71,8 @@ function OpenSheet({
     const sheet = modal.current;
     isMounted.current = true;
     Keyboard.dismiss();
+    // A toast would cover the sheet's buttons.
+    hideToast();
     sheet?.present();
     const backSubscription =
       Platform.OS === 'android'

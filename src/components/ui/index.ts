@@ -1,5 +1,5 @@
 export * as icons from './icons';
-export { ActionSheet, type SheetAction } from './ActionSheet';
+export { ActionSheet } from './ActionSheet';
 export { Avatar } from './Avatar';
 export { Badge, CountBadge } from './Badge';
 export { Button } from './Button';
@@ -33,7 +33,7 @@ export {
 export { ActionRow, ListRow } from './ListRow';
 export { Logo } from './Logo';
 export { Note, Notice } from './Notice';
-export { OptionSheet, type Option } from './OptionSheet';
+export { OptionSheet } from './OptionSheet';
 export { ProgressBar } from './ProgressBar';
 export { ReasonSheet } from './ReasonSheet';
 export { formatPeriod, PeriodChip } from './PeriodChip';

@@ -42,6 +42,10 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function showErrorToast(error: unknown): void {
   showToast(getErrorText(error), { isError: true });
 }

@@ -5,12 +5,14 @@ import type {
   FieldPathByValue,
   FieldValues,
 } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { createStyles, radius, spacing } from '../../../constants/theme';
 import { getFieldErrorText } from '../../../i18n/errorText';
 import { Column, Row } from '../layout';
 import { Text } from '../Text';
+
+const MIN_FIELD_WIDTH = 150;
 
 /** The props of a field that edits a `Value` of a form. */
 export type FieldProps<Input extends FieldValues, Output, Value> = {
@@ -66,18 +68,20 @@ export function FieldMessage({
 
 /** Fields side by side, or stacked when they do not fit. */
 export function FieldRow({ children }: PropsWithChildren) {
+  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
   return (
     <Row gap="md" align="flex-start" wrap>
       {Children.map(
         children,
-        child => child && <View style={styles.rowItem}>{child}</View>,
+        child =>
+          child && <View style={[styles.rowItem, { flexBasis }]}>{child}</View>,
       )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  rowItem: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  rowItem: { flexGrow: 1, flexShrink: 1 },
 });
 
 export const useControlStyles = createStyles(colors => ({
