@@ -2,11 +2,17 @@ import asyncio
 from uuid import uuid4
 
 from tests.support.api import get_error, get_json
-from tests.support.donations import build_donation
+from tests.support.donations import build_donation, create_campaign
 
 
 async def test_replayed_create_returns_the_same_record_with_200(admin):
-    body = build_donation(id=str(uuid4()))
+    body = build_donation(
+        id=str(uuid4()),
+        campaignId=(await create_campaign(admin))["id"],
+        donorEmail="anita@example.org",
+        donorTaxId="AAAPD1234A",
+        paymentReference="7010",
+    )
     first_response = await admin.post("/donations", json=body)
 
     replay_response = await admin.post("/donations", json=body)

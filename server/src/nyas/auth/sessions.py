@@ -10,7 +10,7 @@ from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas.auth.errors import AccessNotGrantedError
-from nyas.auth.models import User, UserSession
+from nyas.auth.models import USER_DISPLAY_NAME, User, UserSession
 from nyas.auth.schemas import SessionRead
 from nyas.core.context import AppContext
 from nyas.core.database import execute_statement, select_fields
@@ -23,7 +23,7 @@ SESSION_LIFETIME = timedelta(days=30)
 JWT_ALGORITHM = "HS256"
 
 SELECT_SESSION_USER = (
-    select(User.id, User.role)
+    select(User.id, User.role, USER_DISPLAY_NAME.label("display_name"))
     .join(UserSession)
     .where(
         UserSession.id == bindparam("session_id"),
@@ -67,7 +67,9 @@ async def authenticate_token(
         raise UnauthenticatedError("The session has expired or was revoked")
     if user.role == Role.DEVOTEE:
         raise AccessNotGrantedError("Access not granted: the account has no staff role")
-    return Actor(user_id=user.id, session_id=session_id, role=user.role)
+    return Actor(
+        user_id=user.id, session_id=session_id, role=user.role, display_name=user.display_name
+    )
 
 
 async def record_activity(session: AsyncSession, *, actor: Actor, now: datetime) -> None:

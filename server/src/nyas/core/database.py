@@ -109,7 +109,8 @@ async def execute_statement(
     """Like `session.execute` for a statement of plain columns, without the cost of ORM loading."""
     if session.new or session.dirty or session.deleted:
         await session.flush()
-    return await (await session.connection()).execute(statement, parameters)
+    # One switch into SQLAlchemy's synchronous core; `await session.connection()` would add another.
+    return await session.run_sync(lambda sync: sync.connection().execute(statement, parameters))
 
 
 async def acquire_lock(session: AsyncSession, name: str) -> None:

@@ -51,6 +51,7 @@ class Actor:
     user_id: UUID
     session_id: UUID
     role: Role
+    display_name: str
 
     def has_permission(self, permission: Permission) -> bool:
         return permission in PERMISSIONS_BY_ROLE[self.role]

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from nyas.auth.models import User
+from nyas.auth.models import USER_DISPLAY_NAME, User
 from nyas.campaigns.models import Campaign, CampaignTotal
 from nyas.core.database import AnySelect, execute_statement, fetch_one, select_fields
 from nyas.core.pagination import fetch_page
@@ -30,7 +30,7 @@ SELECT_DONATIONS = (
         donor_email=Donor.email,
         donor_tax_id=Donor.tax_id,
         campaign_title=Campaign.title,
-        created_by_name=func.coalesce(func.nullif(User.name, ""), User.email),
+        created_by_name=USER_DISPLAY_NAME,
     )
     .outerjoin(Donor)
     .outerjoin(Campaign)

@@ -33,7 +33,7 @@ async def create_donation(
     body: DonationCreate, response: Response, actor: DonationsActor, session: Transaction, now: Now
 ) -> DonationRead:
     if await claim_create(session, body, response):
-        await service.create_donation(session, body=body, actor=actor, now=now)
+        return await service.create_donation(session, body=body, actor=actor, now=now)
     return await ledger.get_donation(session, body.id)
 
 

@@ -1,6 +1,6 @@
 """Writes the ledger. Locks are taken in the order donation, donor, totals."""
 
-from datetime import date, datetime
+from datetime import UTC, date, datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
@@ -24,6 +24,7 @@ from nyas.donations.models import Donation
 from nyas.donations.schemas import (
     DonationCreate,
     DonationMove,
+    DonationRead,
     DonationReenter,
     DonationUpdate,
     DonorFields,
@@ -41,10 +42,22 @@ SELECT_CAMPAIGN = select(Campaign.title, Campaign.active).where(Campaign.id == b
 
 async def create_donation(
     session: AsyncSession, *, body: DonationCreate, actor: Actor, now: datetime
-) -> None:
-    await _check_campaign(session, body.campaign_id)
+) -> DonationRead:
+    """Return the new donation from the values at hand, which saves the counter a query."""
+    campaign_title = await _check_campaign(session, body.campaign_id)
     donor = await _resolve_donor(session, body, body.is_donation_box, actor, now)
-    await _insert_donation(session, body, donor, actor, now)
+    columns = await _insert_donation(session, body, donor, actor, now)
+    related_values = {
+        "currency": body.currency,
+        "donor_name": donor and donor.name,
+        "donor_email": donor and donor.email,
+        "donor_tax_id": donor and donor.tax_id,
+        "campaign_title": campaign_title,
+        "created_by_name": actor.display_name,
+    }
+    return DonationRead.model_validate(
+        dict.fromkeys(DonationRead.model_fields) | columns | related_values
+    )
 
 
 async def reenter_donation(
@@ -174,7 +187,8 @@ async def _insert_donation(
     actor: Actor,
     now: datetime,
     replaces_id: UUID | None = None,
-) -> None:
+) -> dict[str, object]:
+    """Return the inserted columns. The others are null."""
     donation_date = body.date or now.date()
     _check_date(donation_date, now)
     values = body.model_dump(exclude=NON_COLUMN_FIELDS) | {
@@ -184,7 +198,7 @@ async def _insert_donation(
     }
     columns = values | {
         "id": body.id,
-        "created_at": now,
+        "created_at": now.astimezone(UTC),
         "created_by": actor.user_id,
         "voided": False,
     }
@@ -194,6 +208,7 @@ async def _insert_donation(
     await insert_audited_donation(
         session, columns=columns, donor_name=donor.name if donor else "", audited_values=new_values
     )
+    return columns
 
 
 async def _apply_edit(
@@ -239,9 +254,10 @@ def _check_date(donation_date: date, now: datetime) -> None:
         raise InvalidInputError(message, fields={"date": "date_in_future"})
 
 
-async def _check_campaign(session: AsyncSession, campaign_id: UUID | None) -> None:
+async def _check_campaign(session: AsyncSession, campaign_id: UUID | None) -> str | None:
+    """Refuse a missing or closed campaign, and return the title of an open one."""
     if campaign_id is None:
-        return
+        return None
     campaign = (
         await execute_statement(session, SELECT_CAMPAIGN, {"id": campaign_id})
     ).one_or_none()
@@ -250,6 +266,7 @@ async def _check_campaign(session: AsyncSession, campaign_id: UUID | None) -> No
         raise InvalidInputError(message, fields={"campaignId": "not_found"})
     if not campaign.active:
         raise CampaignClosedError(f"Campaign {campaign_id} is closed", title=campaign.title)
+    return str(campaign.title)
 
 
 async def _resolve_donor(
