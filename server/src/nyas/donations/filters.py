@@ -12,6 +12,7 @@ from nyas.donations.schemas import DonationFilter
 from nyas.donors.models import Donor
 
 COLUMN_FIELDS = set(DonationFilter.model_fields) - {"search"}
+TRIGRAM_LENGTH = 3
 PATTERN = bindparam("pattern", type_=Text)
 ANY_MATCHED_DONOR = any_(bindparam("donor_ids", type_=ARRAY(Uuid)))
 MATCHES_REFERENCE = or_(
@@ -38,6 +39,9 @@ async def resolve_filter(session: AsyncSession, ledger_filter: DonationFilter) -
     parameters = ledger_filter.model_dump(include=COLUMN_FIELDS, exclude_none=True)
     if ledger_filter.search:
         pattern = build_pattern(ledger_filter.search)
+        if len(ledger_filter.search) < TRIGRAM_LENGTH:
+            # A cached plan of SELECT_MATCHES itself would read the whole of each trigram index.
+            await execute_statement(session, select(DISABLE_PLAN_CACHE))
         result = await execute_statement(session, SELECT_MATCHES, {"pattern": pattern})
         parameters["donor_ids"], reference_count, _ = result.one()
         if reference_count:

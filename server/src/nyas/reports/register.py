@@ -3,7 +3,7 @@
 from datetime import datetime, time
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Index, any_, func, select
+from sqlalchemy import Index, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas.core.database import fetch_one, select_fields
@@ -35,13 +35,21 @@ async def list_receipt_register(
         datetime.combine(query.date_from, time.min, time_zone),
         datetime.combine(query.date_to, time.max, time_zone),
     )
-    # As an array, so that the planner starts from the range and not from the first number ever.
-    donation_ids = func.array(
-        select(Donation.id).where(is_in_range).correlate(None).scalar_subquery()
+    # One lookup for each donation in the range. A join would read the receipts of every year.
+    number = select(Receipt.sequence_number).where(Receipt.donation_id == Donation.id)
+    numbers = (
+        select(number.scalar_subquery().label("number"))
+        .select_from(Donation)
+        .where(is_in_range)
+        .cte()
+        .prefix_with("MATERIALIZED")
     )
+    first_number = select(func.min(numbers.c.number)).scalar_subquery()
     page = await fetch_page(
         session,
-        SELECT_ENTRIES.where(Receipt.donation_id == any_(donation_ids)),
+        SELECT_ENTRIES.where(
+            Receipt.sequence_number.in_(select(numbers)), Receipt.sequence_number >= first_number
+        ),
         RegisterEntry,
         query=query,
         sort_key=[Receipt.sequence_number],
