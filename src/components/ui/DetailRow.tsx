@@ -10,7 +10,7 @@ export function DetailRow({ label, value }: { label: string; value: string }) {
       <Text variant="small" color="textSecondary">
         {label}
       </Text>
-      <Text variant="small" weight="medium" selectable>
+      <Text variant="small" weight="medium" selectable style={styles.value}>
         {value}
       </Text>
     </View>
@@ -18,6 +18,7 @@ export function DetailRow({ label, value }: { label: string; value: string }) {
 }
 
 const styles = StyleSheet.create({
+  value: { maxWidth: '100%' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -47,8 +47,9 @@ export const treasury: typeof english = {
       register: {
         title: 'रसीद रजिस्टर',
         hint: 'ऑडिटर के लिए हर नंबर क्रम से',
-        counts_one: '{{count, grouped}} रसीद · {{voidedCount, grouped}} रद्द',
-        counts_other: '{{count, grouped}} रसीदें · {{voidedCount, grouped}} रद्द',
+        counts_one: '{{count, grouped}} रसीद · {{voidedCount, grouped}} निरस्त',
+        counts_other:
+          '{{count, grouped}} रसीदें · {{voidedCount, grouped}} निरस्त',
         issuedOn: 'जारी करने की तारीख',
         donationDate: 'दान की तारीख',
         empty: 'इस कर वर्ष में कोई रसीद नहीं',
@@ -162,7 +163,7 @@ export const treasury: typeof english = {
           preview: {
             title: 'पहले आप जाँचेंगे',
             message:
-              'आपकी पुष्टि तक कुछ नहीं जुड़ता, और बाद में पूरा आयात रद्द किया जा सकता है।',
+              'आपकी पुष्टि तक कुछ नहीं जुड़ता, और बाद में पूरा आयात निरस्त किया जा सकता है।',
           },
           repeat: {
             title: 'दोहराना सुरक्षित है',
@@ -201,7 +202,7 @@ export const treasury: typeof english = {
         paymentReference: 'भुगतान संदर्भ',
         donationType: 'दान का प्रकार',
         currency: 'मुद्रा',
-        status: 'रद्द है या नहीं',
+        status: 'निरस्त है या नहीं',
       },
       review: {
         newCount_one: '{{count, grouped}} नया दान',
@@ -227,7 +228,7 @@ export const treasury: typeof english = {
         title_one: '{{count, grouped}} दान आयात हुआ',
         title_other: '{{count, grouped}} दान आयात हुए',
         message:
-          '{{amount, rupees}} अब बही में हैं। गलती हुई हो तो “पिछले आयात” से इसे रद्द करें।',
+          '{{amount, rupees}} अब बही में हैं। गलती हुई हो तो “पिछले आयात” से इसे निरस्त करें।',
       },
       history: {
         title: 'पिछले आयात',
@@ -235,13 +236,13 @@ export const treasury: typeof english = {
         emptyHint: 'स्प्रेडशीट में रखे दान यहाँ लाएँ।',
       },
       void: {
-        action: 'यह आयात रद्द करें',
-        title_one: '{{count, grouped}} दान रद्द करें?',
-        title_other: '{{count, grouped}} दान रद्द करें?',
+        action: 'यह आयात निरस्त करें',
+        title_one: '{{count, grouped}} दान निरस्त करें?',
+        title_other: '{{count, grouped}} दान निरस्त करें?',
         message:
-          '“{{fileName}}” के सभी दान रद्द होकर हर जोड़ से हट जाएँगे, और उनकी रसीदों पर VOID की मुहर लगेगी। इसे पलटा नहीं जा सकता, पर फ़ाइल दोबारा आयात की जा सकती है।',
-        confirm: 'आयात रद्द करें',
-        done: 'आयात रद्द हुआ',
+          '“{{fileName}}” के सभी दान निरस्त होकर हर जोड़ से हट जाएँगे, और उनकी रसीदों पर VOID की मुहर लगेगी। इसे पलटा नहीं जा सकता, पर फ़ाइल दोबारा आयात की जा सकती है।',
+        confirm: 'आयात निरस्त करें',
+        done: 'आयात निरस्त हुआ',
       },
       issues: {
         missing_column: '“कॉलम” पर लौटकर वह कॉलम चुनें जिसमें यह है।',
@@ -271,8 +272,8 @@ export const treasury: typeof english = {
           'बही में यही तारीख, नाम और राशि दूसरे माध्यम या रसीद नंबर के साथ हैं। पंक्ति रखी जाएगी।',
         paper_number_repeated:
           'यही रसीद नंबर एक और पंक्ति में भी है। दोनों रखी जाएँगी।',
-        matches_voided: 'छोड़ी गई: यह दान बही में रद्द किया जा चुका है।',
-        marked_void: 'छोड़ी गई: फ़ाइल में यह रद्द लिखी है।',
+        matches_voided: 'छोड़ी गई: यह दान बही में निरस्त किया जा चुका है।',
+        marked_void: 'छोड़ी गई: फ़ाइल में यह निरस्त लिखी है।',
         not_a_donation: 'छोड़ी गई: इसमें तारीख और राशि नहीं हैं।',
         total_mismatch: 'इस जोड़ के ऊपर के दान मिलाकर {{amount, rupees}} होते हैं।',
       },
@@ -283,7 +284,7 @@ export const treasury: typeof english = {
       'न्यास यह फ़ाइल नहीं पढ़ सका। इसे बिना पासवर्ड के Excel वर्कबुक या CSV के रूप में सहेजकर फिर कोशिश करें।',
     ledger_too_large:
       'यह फ़ाइल बहुत बड़ी है। एक आयात में अधिकतम 1,00,000 पंक्तियाँ आती हैं; शीट को बाँटें या CSV के रूप में सहेजें।',
-    import_voided: 'यह आयात पहले ही रद्द हो चुका है।',
+    import_voided: 'यह आयात पहले ही निरस्त हो चुका है।',
   },
   fieldErrors: {},
 };

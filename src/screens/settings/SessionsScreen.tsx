@@ -10,6 +10,7 @@ import {
   Badge,
   BottomBar,
   Button,
+  IconButton,
   icons,
   IconTile,
   ListRow,
@@ -60,10 +61,9 @@ export function SessionsScreen() {
         }
         actions={
           !isCurrent && (
-            <Button
-              variant="link"
-              label={t('settings.signOut.action')}
-              aria-label={revokeTitle}
+            <IconButton
+              icon={icons.LogOut}
+              label={revokeTitle}
               requiresOnline
               onPress={() =>
                 confirmRevoke(revokeTitle, () => revokeSession.mutateAsync(id))

@@ -8,12 +8,14 @@ import { Button } from '../Button';
 import * as icons from '../icons';
 import { ListSectionHeader } from '../SectionHeader';
 import { StateMessage, type StateMessageProps } from '../StateMessage';
+import { ListCell } from './ListCell';
 import {
   getVisibleData,
   QueryRefreshControl,
   QueryState,
   type DataQuery,
 } from './QueryState';
+import { useChangedKeys } from './useChangedKeys';
 
 type ListQuery<Item> = DataQuery<Item[]> & {
   hasNextPage?: boolean;
@@ -58,6 +60,7 @@ export function QueryList<Item>({
 }: Props<Item>) {
   const styles = useStyles();
   const items = getVisibleData(query);
+  const changedKeys = useChangedKeys(items?.map(getKey) ?? []);
 
   function renderCell({ item, index }: { item: Item; index: number }) {
     const previousItem = items?.[index - 1];
@@ -70,7 +73,13 @@ export function QueryList<Item>({
         {sectionTitle !== undefined && startsSection && (
           <ListSectionHeader title={sectionTitle} />
         )}
-        <View style={styles[layout]}>{renderItem(item)}</View>
+        <ListCell
+          itemKey={getKey(item)}
+          changedKeys={changedKeys}
+          style={styles[layout]}
+        >
+          {renderItem(item)}
+        </ListCell>
       </>
     );
   }
