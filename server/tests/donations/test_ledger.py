@@ -3,6 +3,7 @@ import pytest
 from tests.support.api import get_json
 from tests.support.donations import create_campaign, create_donation, void_donation
 from tests.support.donors import PAN, get_donor
+from tests.support.receipts import create_donation_with_receipt, set_trust_details
 
 
 async def list_donations(client, **params):
@@ -43,6 +44,8 @@ async def test_voided_donation_stays_listed_and_counts_in_no_total(admin):
         ({"search": "b-17"}, [100]),
         ({"search": "7010"}, [300]),
         ({"search": "%"}, []),
+        ({"search": "ao"}, [200]),
+        ({"search": "17"}, [100]),
         ({"search": "anita", "method": "upi"}, [300]),
     ],
 )
@@ -80,3 +83,16 @@ async def test_search_counts_a_donation_once_when_its_donor_and_reference_both_m
     page = await list_donations(admin, search="rao")
 
     assert page["totals"] == {"donationCount": 3, "totalAmount": 700}
+
+
+async def test_ledger_row_equals_the_donation_read_by_id(admin):
+    campaign_id = (await create_campaign(admin))["id"]
+    await set_trust_details(admin)
+    donation = await create_donation_with_receipt(
+        admin, campaignId=campaign_id, donorName='अनीता "Rao"', donorTaxId=PAN
+    )
+    await void_donation(admin, donation)
+
+    page = await list_donations(admin)
+
+    assert page["items"] == [get_json(await admin.get(f"/donations/{donation['id']}"))]

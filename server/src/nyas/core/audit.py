@@ -1,5 +1,6 @@
 from collections.abc import Mapping
 from datetime import datetime
+from functools import lru_cache
 from typing import Any, ClassVar, Protocol
 from uuid import UUID, uuid4
 
@@ -98,4 +99,9 @@ def apply_audited_changes(
 
 
 def serialize_values(values: Mapping[str, object]) -> dict[str, Any]:
-    return {to_camel(name): to_jsonable_python(value) for name, value in values.items()}
+    return {_get_alias(name): to_jsonable_python(value) for name, value in values.items()}
+
+
+@lru_cache(maxsize=1024)
+def _get_alias(name: str) -> str:
+    return to_camel(name)

@@ -2,6 +2,7 @@
 
 import base64
 from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
 from functools import cache, lru_cache
 from types import GenericAlias
 from typing import Any, Generic
@@ -29,6 +30,14 @@ class Page(ApiModel, Generic[SchemaT]):
     next_cursor: str | None
 
 
+@dataclass(frozen=True)
+class RowPage:
+    """A page before validation. Each item maps the statement's column names to their values."""
+
+    items: list[dict[str, object]]
+    next_cursor: str | None
+
+
 async def fetch_page(
     session: AsyncSession,
     statement: AnySelect,
@@ -39,23 +48,43 @@ async def fetch_page(
     descending: bool,
     parameters: Mapping[str, object] | None = None,
 ) -> Page[SchemaT]:
+    """Like `fetch_row_page`, with each item validated as `schema`."""
+    page = await fetch_row_page(
+        session,
+        statement,
+        query=query,
+        sort_key=sort_key,
+        descending=descending,
+        parameters=parameters,
+    )
+    adapter = _get_adapter(GenericAlias(list, schema))
+    items = adapter.validate_python(page.items, by_alias=False, by_name=True)
+    return Page(items=items, next_cursor=page.next_cursor)
+
+
+async def fetch_row_page(
+    session: AsyncSession,
+    statement: AnySelect,
+    *,
+    query: PageQuery,
+    sort_key: SortKey,
+    descending: bool,
+    parameters: Mapping[str, object] | None = None,
+) -> RowPage:
     """Run `statement` for one page. The columns of `sort_key` are not null and jointly unique."""
     statement = _select_page(statement, tuple(sort_key), descending, query.cursor is not None)
     parameters = {**(parameters or {}), "page_limit": query.limit + 1}
     if query.cursor is not None:
         parameters |= _decode_cursor(query.cursor, sort_key)
     result = await execute_statement(session, statement, parameters)
-    field_names = list(result.keys())[: -len(sort_key)]
+    column_names = list(map(str, result.keys()))[: -len(sort_key)]
     rows = result.all()
 
     page_rows = rows[: query.limit]
     has_next_page = len(rows) > query.limit
-    items = [dict(zip(field_names, row, strict=False)) for row in page_rows]
-    return Page(
-        items=_get_adapter(GenericAlias(list, schema)).validate_python(
-            items, by_alias=False, by_name=True
-        ),
-        next_cursor=_encode_cursor(page_rows[-1][len(field_names) :]) if has_next_page else None,
+    return RowPage(
+        items=[dict(zip(column_names, row, strict=False)) for row in page_rows],
+        next_cursor=_encode_cursor(page_rows[-1][len(column_names) :]) if has_next_page else None,
     )
 
 

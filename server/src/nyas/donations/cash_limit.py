@@ -1,3 +1,7 @@
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -6,7 +10,20 @@ from nyas.donations.errors import CashLimitExceededError
 from nyas.donations.models import Donation, PaymentMethod
 
 
-async def check_cash_limit(session: AsyncSession, donation: Donation, acknowledged: bool) -> bool:
+@dataclass(frozen=True)
+class NewDonation:
+    """What the limit depends on, of a donation that has no row yet."""
+
+    id: UUID
+    donor_id: UUID | None
+    date: date
+    method: PaymentMethod
+    amount: int
+
+
+async def check_cash_limit(
+    session: AsyncSession, donation: Donation | NewDonation, acknowledged: bool
+) -> bool:
     """Return whether the donor's cash of the day reaches the limit; raise unless `acknowledged`.
 
     The caller holds the donor's row lock, so simultaneous donations are counted in turn.

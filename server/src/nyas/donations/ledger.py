@@ -10,16 +10,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from nyas.auth.models import USER_DISPLAY_NAME, User
 from nyas.campaigns.models import Campaign, CampaignTotal
 from nyas.core.database import AnySelect, execute_statement, fetch_one, select_fields
-from nyas.core.pagination import fetch_page
+from nyas.core.pagination import fetch_row_page
+from nyas.core.row_response import label_with_aliases
 from nyas.donations import filters
 from nyas.donations.models import DailyTotal, Donation
-from nyas.donations.schemas import (
-    DonationPage,
-    DonationQuery,
-    DonationRead,
-    DonationTotals,
-)
-from nyas.donors.models import Donor, DonorTotal
+from nyas.donations.schemas import DonationQuery, DonationRead, DonationTotals
+from nyas.donors.models import Donor
 
 SELECT_DONATIONS = (
     select_fields(
@@ -44,22 +40,25 @@ async def get_donation(session: AsyncSession, donation_id: UUID) -> DonationRead
     return await fetch_one(session, SELECT_DONATION, DonationRead, id=donation_id)
 
 
-async def list_donations(session: AsyncSession, query: DonationQuery) -> DonationPage:
-    parameters = await filters.resolve_filter(session, query)
-    parameter_names = frozenset(parameters)
-    page = await fetch_page(
+async def list_donations(session: AsyncSession, query: DonationQuery) -> dict[str, object]:
+    """Return a `DonationPage` in its JSON form, since models would double the time of an export."""
+    resolved = await filters.resolve_filter(session, query)
+    parameter_names = frozenset(resolved.parameters)
+    page = await fetch_row_page(
         session,
         _select_rows(parameter_names),
-        DonationRead,
         query=query,
         sort_key=[Donation.date, Donation.entry_number],
         descending=True,
-        parameters=parameters,
+        parameters=resolved.parameters,
     )
-    totals = None
-    if query.cursor is None:
-        totals = await fetch_totals(session, _select_totals(parameter_names), parameters)
-    return DonationPage(items=page.items, next_cursor=page.next_cursor, totals=totals)
+    content: dict[str, object] = {"items": page.items, "nextCursor": page.next_cursor}
+    if query.cursor is not None:
+        return content | {"totals": None}
+    totals = resolved.totals or await fetch_totals(
+        session, _select_totals(parameter_names), resolved.parameters
+    )
+    return content | {"totals": totals.model_dump(by_alias=True)}
 
 
 async def fetch_totals(
@@ -72,7 +71,8 @@ async def fetch_totals(
 # Building a statement costs as much as running it, so each combination of filters is built once.
 @cache
 def _select_rows(parameter_names: frozenset[str]) -> AnySelect:
-    return SELECT_DONATIONS.where(*filters.build_conditions(parameter_names))
+    statement = label_with_aliases(SELECT_DONATIONS, DonationRead)
+    return statement.where(*filters.build_conditions(parameter_names))
 
 
 @cache
@@ -85,10 +85,8 @@ def _select_totals(parameter_names: frozenset[str]) -> AnySelect:
         return _sum_totals(CampaignTotal).where(
             CampaignTotal.campaign_id == bindparam("campaign_id")
         )
-    if parameter_names == {"donor_ids"}:
-        return _sum_totals(DonorTotal).where(DonorTotal.donor_id == filters.ANY_MATCHED_DONOR)
     return SUM_DONATIONS.where(*filters.build_conditions(parameter_names))
 
 
-def _sum_totals(table: type[DailyTotal | CampaignTotal | DonorTotal]) -> AnySelect:
+def _sum_totals(table: type[DailyTotal | CampaignTotal]) -> AnySelect:
     return select(func.sum(table.donation_count), func.sum(table.total_amount))

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query, Response
 from nyas.auth.dependencies import DonationsActor
 from nyas.core.context import Context, Now, Transaction
 from nyas.core.idempotency import claim_create, describe_create
+from nyas.core.row_response import RowResponse
 from nyas.donations import ledger, service
 from nyas.donations.schemas import (
     DonationCreate,
@@ -21,11 +22,11 @@ from nyas.donations.schemas import (
 router = APIRouter(prefix="/donations", tags=["donations"])
 
 
-@router.get("")
+@router.get("", response_model=DonationPage)
 async def list_donations(
     query: Annotated[DonationQuery, Query()], _: DonationsActor, session: Transaction
-) -> DonationPage:
-    return await ledger.list_donations(session, query)
+) -> RowResponse:
+    return RowResponse(await ledger.list_donations(session, query))
 
 
 @router.post("", **describe_create(DonationRead))

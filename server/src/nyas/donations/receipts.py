@@ -29,7 +29,7 @@ LACKS_RECEIPT = (
 
 async def list_missing_receipts(session: AsyncSession, query: DonationQuery) -> DonationPage:
     """List the filter's donations that can get a receipt, oldest first, as they are numbered."""
-    parameters = await filters.resolve_filter(session, query)
+    parameters = (await filters.resolve_filter(session, query)).parameters
     conditions = [*filters.build_conditions(parameters), *LACKS_RECEIPT]
     page = await fetch_page(
         session,

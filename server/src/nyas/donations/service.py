@@ -13,7 +13,7 @@ from nyas.core.errors import InvalidInputError
 from nyas.core.live_events import publish_event
 from nyas.core.permissions import Actor, Permission
 from nyas.core.storage import FileStorage
-from nyas.donations.cash_limit import check_cash_limit
+from nyas.donations.cash_limit import NewDonation, check_cash_limit
 from nyas.donations.errors import (
     CampaignClosedError,
     DonationHasReceiptError,
@@ -191,9 +191,10 @@ async def _insert_donation(
     """Return the inserted columns. The others are null."""
     donation_date = body.date or now.date()
     _check_date(donation_date, now)
+    donor_id = donor.id if donor else None
     values = body.model_dump(exclude=NON_COLUMN_FIELDS) | {
         "date": donation_date,
-        "donor_id": donor and donor.id,
+        "donor_id": donor_id,
         "replaces_id": replaces_id,
     }
     columns = values | {
@@ -203,7 +204,8 @@ async def _insert_donation(
         "voided": False,
     }
     new_values = {name: value for name, value in values.items() if value}
-    if await check_cash_limit(session, Donation(**columns), body.cash_limit_acknowledged):
+    donation = NewDonation(body.id, donor_id, donation_date, body.method, body.amount)
+    if await check_cash_limit(session, donation, body.cash_limit_acknowledged):
         new_values["cash_limit_acknowledged"] = True
     await insert_audited_donation(
         session, columns=columns, donor_name=donor.name if donor else "", audited_values=new_values

@@ -50,7 +50,7 @@ def is_same_donor(donor: Donor | DonorDetails, details: DonorDetails) -> bool:
 def get_missing_details(donor: Donor | DonorDetails, details: DonorDetails) -> dict[str, object]:
     """Return the values of `details` that `donor` lacks. Matching overwrites nothing."""
     return {
-        name: value for name, value in asdict(details).items() if value and not getattr(donor, name)
+        name: value for name, value in vars(details).items() if value and not getattr(donor, name)
     }
 
 
