@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from fastapi import Response
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
@@ -22,7 +22,15 @@ class CreateRequest(Base):
     content_hash: Mapped[bytes]
 
 
-INSERT_CLAIM = insert(CreateRequest).on_conflict_do_nothing().returning(CreateRequest.id)
+# A concurrent insert of the same id waits here until the first transaction ends.
+INSERT_CLAIM = (
+    insert(CreateRequest)
+    .values(id=bindparam("claim_id"), content_hash=bindparam("claim_hash"))
+    .on_conflict_do_nothing()
+    .returning(CreateRequest.id)
+)
+# Makes the claim as a column of another statement, with the parameters of `build_claim`.
+IS_CLAIMED = select(INSERT_CLAIM.cte("claim")).exists()
 
 
 def describe_create(schema: type) -> dict[str, Any]:
@@ -34,16 +42,26 @@ async def claim_create(session: AsyncSession, body: CreateBody, response: Respon
     """Return True if `body` is new. For a replay, set the status to 200 and return False."""
     if "id" not in body.model_fields_set:
         return True
-    content = type(body).__name__ + body.model_dump_json(exclude_defaults=True)
-    content_hash = hashlib.sha256(content.encode()).digest()
-    # A concurrent insert of the same id waits here until the first transaction ends.
-    claim = {"id": body.id, "content_hash": content_hash}
-    if (await execute_statement(session, INSERT_CLAIM, claim)).scalar():
+    if (await execute_statement(session, INSERT_CLAIM, build_claim(body))).scalar():
         return True
+    await accept_replay(session, body, response)
+    return False
+
+
+def build_claim(body: CreateBody) -> dict[str, object]:
+    return {"claim_id": body.id, "claim_hash": _hash_content(body)}
+
+
+async def accept_replay(session: AsyncSession, body: CreateBody, response: Response) -> None:
+    """Set the status to 200 if `body` repeats the request that claimed its id, else raise."""
     stored_hash = await session.scalar(
         select(CreateRequest.content_hash).where(CreateRequest.id == body.id)
     )
-    if stored_hash != content_hash:
+    if stored_hash != _hash_content(body):
         raise IdConflictError(f"id {body.id} was already created with other content")
     response.status_code = 200
-    return False
+
+
+def _hash_content(body: CreateBody) -> bytes:
+    content = type(body).__name__ + body.model_dump_json(exclude_defaults=True)
+    return hashlib.sha256(content.encode()).digest()

@@ -8,6 +8,7 @@ from nyas.core.context import Context, Now, Transaction
 from nyas.core.idempotency import claim_create, describe_create
 from nyas.core.row_response import RowResponse
 from nyas.donations import ledger, service
+from nyas.donations.references import claim_and_load_references
 from nyas.donations.schemas import (
     DonationCreate,
     DonationMove,
@@ -33,9 +34,12 @@ async def list_donations(
 async def create_donation(
     body: DonationCreate, response: Response, actor: DonationsActor, session: Transaction, now: Now
 ) -> DonationRead:
-    if await claim_create(session, body, response):
-        return await service.create_donation(session, body=body, actor=actor, now=now)
-    return await ledger.get_donation(session, body.id)
+    references = await claim_and_load_references(session, body, response)
+    if references is None:
+        return await ledger.get_donation(session, body.id)
+    return await service.create_donation(
+        session, body=body, references=references, actor=actor, now=now
+    )
 
 
 @router.get("/{id}")

@@ -3,24 +3,23 @@
 from datetime import UTC, date, datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from nyas.campaigns.models import Campaign
 from nyas.core.audit import add_audit_entry
-from nyas.core.database import apply_changes, execute_statement, get_record
+from nyas.core.database import apply_changes, get_record
 from nyas.core.errors import InvalidInputError
 from nyas.core.live_events import publish_event
 from nyas.core.permissions import Actor, Permission
 from nyas.core.storage import FileStorage
 from nyas.donations.cash_limit import NewDonation, check_cash_limit
 from nyas.donations.errors import (
-    CampaignClosedError,
     DonationHasReceiptError,
     DonationVoidedError,
 )
 from nyas.donations.insertion import insert_audited_donation
 from nyas.donations.models import Donation
+from nyas.donations.references import References, load_references
 from nyas.donations.schemas import (
     DonationCreate,
     DonationMove,
@@ -37,15 +36,18 @@ DONOR_FIELDS = set(DonorFields.model_fields)
 NON_COLUMN_FIELDS = DONOR_FIELDS | {"id", "currency", "cash_limit_acknowledged", "void_reason"}
 CASH_LIMIT_FIELDS = {"amount", "method", "date", "donor_id"}
 
-SELECT_CAMPAIGN = select(Campaign.title, Campaign.active).where(Campaign.id == bindparam("id"))
-
 
 async def create_donation(
-    session: AsyncSession, *, body: DonationCreate, actor: Actor, now: datetime
+    session: AsyncSession,
+    *,
+    body: DonationCreate,
+    references: References,
+    actor: Actor,
+    now: datetime,
 ) -> DonationRead:
     """Return the new donation from the values at hand, which saves the counter a query."""
-    campaign_title = await _check_campaign(session, body.campaign_id)
-    donor = await _resolve_donor(session, body, body.is_donation_box, actor, now)
+    campaign_title = references.check_campaign()
+    donor = await _resolve_donor(session, body, references, body.is_donation_box, actor, now)
     columns = await _insert_donation(session, body, donor, actor, now)
     related_values = {
         "currency": body.currency,
@@ -71,9 +73,12 @@ async def reenter_donation(
 ) -> None:
     """Void `donation_id` and record `body` in its place. Its campaign may have closed since."""
     original = await lock_unvoided_donation(session, donation_id)
+    references = await load_references(
+        session, donor_id=body.donor_id, campaign_id=body.campaign_id
+    )
     if body.campaign_id != original.campaign_id:
-        await _check_campaign(session, body.campaign_id)
-    donor = await _resolve_donor(session, body, body.is_donation_box, actor, now)
+        references.check_campaign()
+    donor = await _resolve_donor(session, body, references, body.is_donation_box, actor, now)
     await void_donation(
         session,
         storage=storage,
@@ -98,12 +103,15 @@ async def update_donation(
         raise DonationHasReceiptError(f"Donation {donation_id} has receipt {donation.receipt_no}")
     changes = body.model_dump(exclude_unset=True, exclude=NON_COLUMN_FIELDS)
     _check_date(changes.get("date", donation.date), now)
-    if body.campaign_id != donation.campaign_id:
-        await _check_campaign(session, body.campaign_id)
     if await _keeps_donor(session, donation, body):
         body = body.model_copy(update={"donor_id": donation.donor_id})
+    references = await load_references(
+        session, donor_id=body.donor_id, campaign_id=body.campaign_id
+    )
+    if body.campaign_id != donation.campaign_id:
+        references.check_campaign()
     is_donation_box = changes.get("is_donation_box", donation.is_donation_box)
-    donor = await _resolve_donor(session, body, is_donation_box, actor, now)
+    donor = await _resolve_donor(session, body, references, is_donation_box, actor, now)
     changes["donor_id"] = donor and donor.id
     await _apply_edit(session, donation, "updated", changes, body, actor=actor, now=now)
 
@@ -113,7 +121,8 @@ async def move_donation(
 ) -> None:
     """Credit the donation to another donor. Its receipt, if it has one, stays as issued."""
     donation = await lock_unvoided_donation(session, donation_id)
-    donor = await _resolve_donor(session, body, donation.is_donation_box, actor, now)
+    references = await load_references(session, donor_id=body.donor_id, campaign_id=None)
+    donor = await _resolve_donor(session, body, references, donation.is_donation_box, actor, now)
     changes: dict[str, object] = {"donor_id": donor and donor.id}
     await _apply_edit(session, donation, "moved", changes, body, actor=actor, now=now)
 
@@ -256,23 +265,13 @@ def _check_date(donation_date: date, now: datetime) -> None:
         raise InvalidInputError(message, fields={"date": "date_in_future"})
 
 
-async def _check_campaign(session: AsyncSession, campaign_id: UUID | None) -> str | None:
-    """Refuse a missing or closed campaign, and return the title of an open one."""
-    if campaign_id is None:
-        return None
-    campaign = (
-        await execute_statement(session, SELECT_CAMPAIGN, {"id": campaign_id})
-    ).one_or_none()
-    if campaign is None:
-        message = f"No campaign has id {campaign_id}"
-        raise InvalidInputError(message, fields={"campaignId": "not_found"})
-    if not campaign.active:
-        raise CampaignClosedError(f"Campaign {campaign_id} is closed", title=campaign.title)
-    return str(campaign.title)
-
-
 async def _resolve_donor(
-    session: AsyncSession, body: DonorFields, is_donation_box: bool, actor: Actor, now: datetime
+    session: AsyncSession,
+    body: DonorFields,
+    references: References,
+    is_donation_box: bool,
+    actor: Actor,
+    now: datetime,
 ) -> Donor | None:
     has_donor = body.donor_id is not None or body.donor_name is not None
     if is_donation_box and has_donor:
@@ -284,7 +283,7 @@ async def _resolve_donor(
         raise InvalidInputError("donorId or donorName is required", fields={"donorName": "missing"})
     return await resolve_donor(
         session,
-        donor_id=body.donor_id,
+        chosen_donor=references.get_chosen_donor(),
         details=body.get_donor_details(),
         actor_id=actor.user_id,
         now=now,

@@ -4,16 +4,13 @@ from dataclasses import asdict, dataclass, fields
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas.core.audit import apply_audited_changes
 from nyas.core.database import acquire_lock
-from nyas.core.errors import InvalidInputError
 from nyas.donors.errors import DonorTaxIdConflictError
 from nyas.donors.models import Donor, TaxIdType
-
-LOCK_DONOR = select(Donor).where(Donor.id == bindparam("id")).with_for_update(key_share=True)
 
 
 @dataclass(frozen=True)
@@ -64,16 +61,15 @@ def fill_missing_details(
 async def resolve_donor(
     session: AsyncSession,
     *,
-    donor_id: UUID | None,
+    chosen_donor: Donor | None,
     details: DonorDetails,
     actor_id: UUID,
     now: datetime,
 ) -> Donor:
-    """Return the donor `donor_id`, else the one that matches `details`, else a new one, locked."""
-    if donor_id is not None:
-        donor: Donor | None = await _lock_chosen_donor(session, donor_id, details)
-    else:
-        donor = await _lock_matching_donor(session, details)
+    """Return `chosen_donor`, which is locked, else lock a match of `details`, else create one."""
+    if chosen_donor is not None:
+        await _check_tax_id(session, chosen_donor, details)
+    donor = chosen_donor or await _lock_matching_donor(session, details)
     if donor is None:
         donor = Donor(created_at=now, **asdict(details))
         session.add(donor)
@@ -83,15 +79,11 @@ async def resolve_donor(
     return donor
 
 
-async def _lock_chosen_donor(session: AsyncSession, donor_id: UUID, details: DonorDetails) -> Donor:
-    donor = await session.scalar(LOCK_DONOR, {"id": donor_id})
-    if donor is None:
-        raise InvalidInputError(f"No donor has id {donor_id}", fields={"donorId": "not_found"})
+async def _check_tax_id(session: AsyncSession, donor: Donor, details: DonorDetails) -> None:
     if details.tax_id in (None, donor.tax_id):
-        return donor
+        return
     if donor.tax_id or await session.scalar(select(Donor.id).where(Donor.tax_id == details.tax_id)):
-        raise DonorTaxIdConflictError(f"donorTaxId does not belong to donorId {donor_id}")
-    return donor
+        raise DonorTaxIdConflictError(f"donorTaxId does not belong to donorId {donor.id}")
 
 
 async def _lock_matching_donor(session: AsyncSession, details: DonorDetails) -> Donor | None:
