@@ -28,6 +28,8 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         version=version("nyas"),
         lifespan=run_background_tasks,
         openapi_url=None,
+        # FastAPI's telemetry records query strings and exception messages, which can hold tax ids.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         responses={"4XX": ERROR_RESPONSE, "5XX": ERROR_RESPONSE},
         generate_unique_id_function=lambda route: route.name,
     )
