@@ -18,10 +18,12 @@ from nyas.core.pagination import Page, fetch_page
 
 
 def _select_latest_log_value(column: QueryableAttribute[Any]) -> ScalarSelect[Any]:
+    # With `=`, the planner may walk the whole log backwards, for a broadcast that has no entry.
+    # A range keeps `broadcast_id` in the order, which only the index on both columns provides.
     return (
         select(column)
-        .where(BroadcastLog.broadcast_id == Broadcast.id)
-        .order_by(BroadcastLog.entry_number.desc())
+        .where(BroadcastLog.broadcast_id.between(Broadcast.id, Broadcast.id))
+        .order_by(BroadcastLog.broadcast_id.desc(), BroadcastLog.entry_number.desc())
         .limit(1)
         .scalar_subquery()
     )

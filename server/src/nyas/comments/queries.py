@@ -102,13 +102,14 @@ def _select_threads(now: datetime) -> AnySelect:
     """Select the posts that are public or have comments. A Moderator may not see other drafts."""
     belongs_to_post = Comment.post_id == Post.id
     count_comments = select(func.count()).where(belongs_to_post)
+    comment_count = count_comments.scalar_subquery()
     return select_fields(
         Post,
         ThreadRead,
         post_id=Post.id,
         is_public=match_public_posts(now),
-        comment_count=count_comments.scalar_subquery(),
+        comment_count=comment_count,
         pending_count=count_comments.where(
             Comment.status == CommentStatus.PENDING
         ).scalar_subquery(),
-    ).where(or_(match_public_posts(now), exists().where(belongs_to_post)))
+    ).where(or_(match_public_posts(now), comment_count > 0))

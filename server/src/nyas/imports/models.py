@@ -28,5 +28,5 @@ class ImportedRow(Base):
 
     # Not a foreign key: an import inserts its donations last, and none is ever deleted.
     donation_id: Mapped[UUID] = mapped_column(primary_key=True)
-    date: Mapped[dt.date]
+    date: Mapped[dt.date] = mapped_column(index=True)
     match_key: Mapped[str]

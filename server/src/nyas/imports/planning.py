@@ -6,7 +6,17 @@ from dataclasses import dataclass, field, fields
 from datetime import date
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Text, any_, func, literal, or_, select
+from sqlalchemy import (
+    ARRAY,
+    CompoundSelect,
+    Date,
+    Text,
+    any_,
+    func,
+    literal,
+    select,
+    union_all,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas import tax
@@ -69,12 +79,7 @@ async def plan_import(session: AsyncSession, ledger: ParsedLedger) -> ImportPlan
 async def _fetch_known_donations(
     session: AsyncSession, rows: list[LedgerRow]
 ) -> list[KnownDonation]:
-    """Fetch the donations of the tax years that `rows` span, except those of voided imports."""
-    if not rows:
-        return []
-    dates = {row.date for row in rows}
-    first_date, _ = tax.get_tax_year_range(tax.get_tax_year(min(dates)))
-    _, last_date = tax.get_tax_year_range(tax.get_tax_year(max(dates)))
+    """Fetch the donations that `rows` can repeat or conflict with, but none of a voided import."""
     statement = (
         select(
             Donation.date,
@@ -90,11 +95,7 @@ async def _fetch_known_donations(
         .outerjoin(Donor)
         .outerjoin(ImportedRow, ImportedRow.donation_id == Donation.id)
         .outerjoin(LedgerImport, LedgerImport.id == Donation.import_id)
-        .where(
-            LedgerImport.voided_at.is_(None),
-            Donation.date.between(first_date, last_date)
-            | ImportedRow.date.between(first_date, last_date),
-        )
+        .where(LedgerImport.voided_at.is_(None), Donation.id.in_(_select_related_ids(rows)))
     )
     result = await session.stream(statement)
     return [
@@ -104,20 +105,37 @@ async def _fetch_known_donations(
     ]
 
 
+def _select_related_ids(rows: list[LedgerRow]) -> CompoundSelect[UUID]:
+    """Select by the dates of `rows`, and the numbered donations of their paper numbers' years."""
+    any_date = any_(literal(list({row.date for row in rows}), ARRAY(Date)))
+    tax_years = {tax.get_tax_year(row.date) for row in rows if row.paper_receipt_no is not None}
+    has_number = Donation.paper_receipt_no.is_not(None) | Donation.receipt_no.is_not(None)
+    return union_all(
+        select(Donation.id).where(Donation.date == any_date),
+        select(ImportedRow.donation_id).where(ImportedRow.date == any_date),
+        *(
+            select(Donation.id).where(
+                has_number, Donation.date.between(*tax.get_tax_year_range(year))
+            )
+            for year in tax_years
+        ),
+    )
+
+
 async def _fetch_known_donors(
     session: AsyncSession, rows: list[LedgerRow]
 ) -> dict[UUID, DonorDetails]:
     names = list({row.donor.name for row in rows if row.donor})
     tax_ids = list({row.donor.tax_id for row in rows if row.donor and row.donor.tax_id})
     lower_names = select(func.lower(func.unnest(literal(names, ARRAY(Text)))))
+    # A union, since each half then uses its index.
+    donor_ids = union_all(
+        select(Donor.id).where(func.lower(Donor.name).in_(lower_names)),
+        select(Donor.id).where(Donor.tax_id == any_(literal(tax_ids, ARRAY(Text)))),
+    )
     statement = (
         select(Donor.id, *(getattr(Donor, detail.name) for detail in fields(DonorDetails)))
-        .where(
-            or_(
-                func.lower(Donor.name).in_(lower_names),
-                Donor.tax_id == any_(literal(tax_ids, ARRAY(Text))),
-            )
-        )
+        .where(Donor.id.in_(donor_ids))
         .order_by(Donor.created_at, Donor.id)
     )
     result = await session.stream(statement)
