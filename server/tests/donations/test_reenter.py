@@ -82,3 +82,18 @@ async def test_simultaneous_corrections_create_one_replacement(admin):
     responses = await asyncio.gather(reenter(admin, original), reenter(admin, original))
 
     assert sorted(response.status_code for response in responses) == [201, 409]
+
+
+async def test_reentry_to_today_does_not_deadlock_with_todays_donations(admin):
+    campaign_id = (await create_campaign(admin))["id"]
+    originals = [
+        await create_donation(admin, date="2027-01-01", campaignId=campaign_id) for _ in range(4)
+    ]
+    donation = build_donation(campaignId=campaign_id)
+
+    responses = await asyncio.gather(
+        *(reenter(admin, original, campaignId=campaign_id) for original in originals),
+        *(admin.post("/donations", json=donation) for _ in range(20)),
+    )
+
+    assert {response.status_code for response in responses} == {201}

@@ -3,7 +3,7 @@
 from datetime import UTC, date, datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas.core.audit import add_audit_entry
@@ -18,7 +18,7 @@ from nyas.donations.errors import (
     DonationVoidedError,
 )
 from nyas.donations.insertion import insert_audited_donation
-from nyas.donations.models import Donation
+from nyas.donations.models import DailyTotal, Donation
 from nyas.donations.references import References, load_references
 from nyas.donations.schemas import (
     DonationCreate,
@@ -35,6 +35,9 @@ from nyas.receipts.issuing import stamp_receipt_void
 DONOR_FIELDS = set(DonorFields.model_fields)
 NON_COLUMN_FIELDS = DONOR_FIELDS | {"id", "currency", "cash_limit_acknowledged", "void_reason"}
 CASH_LIMIT_FIELDS = {"amount", "method", "date", "donor_id"}
+
+# One statement locks its totals in key order, but two need not, so they exclude other writers.
+LOCK_TOTALS = text(f"LOCK TABLE {DailyTotal.__tablename__} IN SHARE ROW EXCLUSIVE MODE")
 
 
 async def create_donation(
@@ -79,6 +82,7 @@ async def reenter_donation(
     if body.campaign_id != original.campaign_id:
         references.check_campaign()
     donor = await _resolve_donor(session, body, references, body.is_donation_box, actor, now)
+    await session.execute(LOCK_TOTALS)
     await void_donation(
         session,
         storage=storage,
