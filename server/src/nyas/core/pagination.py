@@ -15,6 +15,7 @@ from sqlalchemy.orm import QueryableAttribute
 
 from nyas.core.database import AnySelect, SchemaT, execute_statement
 from nyas.core.errors import InvalidInputError
+from nyas.core.query_plans import disable_plan_reuse
 from nyas.core.schemas import ApiModel
 
 SortKey = Sequence[QueryableAttribute[Any]]
@@ -23,6 +24,9 @@ SortKey = Sequence[QueryableAttribute[Any]]
 class PageQuery(ApiModel):
     limit: int = Field(default=50, ge=1, le=5000)
     cursor: str | None = Field(default=None, max_length=2000)
+
+    def has_filter(self) -> bool:
+        return bool(self.model_dump(exclude={"limit", "cursor"}, exclude_defaults=True))
 
 
 class Page(ApiModel, Generic[SchemaT]):
@@ -48,7 +52,9 @@ async def fetch_page(
     descending: bool,
     parameters: Mapping[str, object] | None = None,
 ) -> Page[SchemaT]:
-    """Like `fetch_row_page`, with each item validated as `schema`."""
+    """Like `fetch_row_page`, but planned for the filters of `query`, and validated as `schema`."""
+    if query.has_filter():
+        await disable_plan_reuse(session)
     page = await fetch_row_page(
         session,
         statement,

@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from nyas import tax
 from nyas.auth.models import USER_DISPLAY_NAME, User
 from nyas.campaigns.models import Campaign
+from nyas.core.query_plans import disable_plan_reuse
 from nyas.donations.models import DailyTotal, Donation, PaymentMethod
 from nyas.donations.schemas import DonationTotals
 from nyas.reports.schemas import (
@@ -69,6 +70,7 @@ async def get_month_report(session: AsyncSession, *, tax_year: int, today: date)
 
 
 async def get_campaign_report(session: AsyncSession, query: DateRangeQuery) -> CampaignReport:
+    await disable_plan_reuse(session)
     sums = (
         select(Donation.campaign_id, *DONATION_SUMS)
         .where(Donation.date.between(query.date_from, query.date_to), ~Donation.voided)
