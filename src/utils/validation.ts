@@ -57,7 +57,7 @@ function buildNumber(
 export function buildOptionalAmount({ minimum = 1, maximum }: NumberLimits) {
   const reasons = {
     invalid: 'invalid_amount',
-    belowMinimum: 'greater_than_equal',
+    belowMinimum: 'amount_is_zero',
     aboveMaximum: 'less_than_equal',
   };
   return buildNumber(parseRupees, reasons, { minimum, maximum });

@@ -33,6 +33,19 @@ test('a new campaign appears in the list with its target', async () => {
   expect(await screen.findByText('of ₹10,00,000')).toBeOnTheScreen();
 });
 
+test('a target of zero is refused at its field', async () => {
+  await openCampaigns();
+  await press('New campaign');
+  await fill('Title', 'Annadanam');
+  await fill(/^Target/, '0');
+
+  await press('Save');
+
+  expect(
+    await screen.findByText('Enter an amount above zero.'),
+  ).toBeOnTheScreen();
+});
+
 test('a refused form shows the reason and keeps what was typed', async () => {
   await admin.post('/campaigns', { title: 'Annadanam' });
   await openCampaigns();

@@ -151,6 +151,7 @@ export const common = {
     less_than_equal: 'This is over the limit.',
     below_minimum: 'Enter {{limit, grouped}} or more.',
     above_maximum: 'Enter {{limit, grouped}} or less.',
+    amount_is_zero: 'Enter an amount above zero.',
     invalid_amount: 'Enter an amount like 1,100 or 501.50.',
     invalid_integer: 'Enter a whole number.',
     invalid_email: 'Enter an address like name@example.org.',

@@ -150,6 +150,7 @@ export const common: typeof english = {
     less_than_equal: 'यह सीमा से अधिक है।',
     below_minimum: '{{limit, grouped}} या उससे अधिक लिखें।',
     above_maximum: '{{limit, grouped}} या उससे कम लिखें।',
+    amount_is_zero: 'शून्य से अधिक राशि लिखें।',
     invalid_amount: 'राशि ऐसे लिखें: 1,100 या 501.50।',
     invalid_integer: 'पूरी संख्या लिखें।',
     invalid_email: 'पता ऐसे लिखें: name@example.org।',

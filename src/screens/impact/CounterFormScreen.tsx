@@ -42,7 +42,9 @@ export function CounterFormScreen({
 
   async function save({ value }: CounterUpdate) {
     await updateCounter.mutateAsync({ key, value });
-    showToast(t('impact.counters.saved'));
+    if (value !== counter.value) {
+      showToast(t('impact.counters.saved'));
+    }
   }
 
   return (
