@@ -10,12 +10,14 @@ import type {
   NavigatorScreenParams,
   StaticScreenProps,
 } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useColors } from '../constants/theme';
 import type { ModuleName } from '../utils/useOpenModule';
 import { DrawerContent } from './DrawerContent';
 import { useModules } from './modules';
+import { ResetOnDashboardLink } from './ResetOnDashboardLink';
 import { TabBar } from './TabBar';
 
 type TabParamList = Record<ModuleName, { fromDashboard: true } | undefined>;
@@ -28,6 +30,15 @@ const renderDrawerContent = (props: DrawerContentComponentProps) => (
   <DrawerContent {...props} />
 );
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+const renderModule = ({
+  route,
+  children,
+}: {
+  route: { params?: object };
+  children: ReactNode;
+}) => (
+  <ResetOnDashboardLink params={route.params}>{children}</ResetOnDashboardLink>
+);
 
 export function MainNavigator(
   _: StaticScreenProps<NavigatorScreenParams<DrawerParamList> | undefined>,
@@ -51,7 +62,11 @@ export function MainNavigator(
 /** Every module is a tab screen, so the tab bar stays under those that only the drawer lists. */
 function ModuleTabs() {
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderModule}
+      screenOptions={{ headerShown: false }}
+    >
       {useModules().map(module => (
         <Tab.Screen
           key={module.name}

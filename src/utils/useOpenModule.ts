@@ -1,5 +1,4 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
 
 export type ModuleName =
   | 'Dashboard'
@@ -31,16 +30,11 @@ export function useOpenModule(): (name: ModuleName) => void {
     );
 }
 
-/**
- * Calls `onOpen` each time a dashboard card opens this module. A module stays mounted on its
- * last tab, so `onOpen` selects the tab that the card summarises.
- */
-export function useDashboardLink(onOpen: () => void): void {
-  const { params } = useRoute();
-  const handleOpen = useEffectEvent(onOpen);
-  useEffect(() => {
-    if (params && 'fromDashboard' in params) {
-      handleOpen();
-    }
-  }, [params]);
+export function isDashboardLink(params: object | undefined): boolean {
+  return params !== undefined && 'fromDashboard' in params;
+}
+
+/** Returns whether a dashboard card opened this module, which then starts on the card's tab. */
+export function useIsFromDashboard(): boolean {
+  return isDashboardLink(useRoute().params);
 }

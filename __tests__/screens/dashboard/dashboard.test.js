@@ -78,6 +78,22 @@ test('a queue card selects its queue in a module that was left on another tab', 
   expect(await screen.findByText('No applications waiting')).toBeOnTheScreen();
 });
 
+test('the donations card clears the search on which the ledger was left', async () => {
+  const admin = await server.signIn('super_admin');
+  await admin.post('/donations', DONATION);
+  await renderApp(admin);
+  await press('Donations', 'tab');
+  await screen.findByText('Anita');
+  await fill('Donor, receipt number or reference', 'Ravi');
+  await waitUntilGone('Anita');
+  await press('Home', 'tab');
+
+  await press(/₹501 today/);
+
+  expect(await screen.findByText('Anita')).toBeOnTheScreen();
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+});
+
 test('the tab bar keeps the tab on which a module was left', async () => {
   await renderApp(await server.signIn('moderator'));
   await press('Pending volunteers: 0');

@@ -22,7 +22,6 @@ import {
   useColumnCount,
 } from '../../components/ui';
 import { spacing } from '../../constants/theme';
-import { useDashboardLink } from '../../utils/useOpenModule';
 
 const TAB_NAMES = ['scheduled', 'log'] as const;
 
@@ -33,7 +32,6 @@ export function BroadcastsScreen() {
   const navigation = useNavigation();
   const [tabName, setTabName] =
     useState<(typeof TAB_NAMES)[number]>('scheduled');
-  useDashboardLink(() => setTabName('scheduled'));
   const List = tabName === 'scheduled' ? ScheduledList : LogList;
   const addAction = {
     label: t('broadcasts.add'),

@@ -6,7 +6,6 @@ import { useDashboard } from '../../api/dashboard';
 import { commentStatusValues, type CommentStatus } from '../../api/schema';
 import { ThreadList } from '../../components/comments/ThreadList';
 import { Screen, Tabs, type TabScreenProps } from '../../components/ui';
-import { useDashboardLink } from '../../utils/useOpenModule';
 import { CommentListTab } from './CommentListTab';
 
 type TabName = CommentStatus | 'threads';
@@ -15,7 +14,6 @@ export function CommentsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [tabName, setTabName] = useState<TabName>('pending');
-  useDashboardLink(() => setTabName('pending'));
   const pendingCount = useDashboard().data?.pendingComments ?? undefined;
   const tabs = [
     ...commentStatusValues.map(value => ({

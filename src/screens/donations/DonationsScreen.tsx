@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Tabs } from '../../components/ui';
-import { useDashboardLink } from '../../utils/useOpenModule';
 import { DonorsTab } from '../donors/DonorsTab';
 import { ReportsTab } from '../reports/ReportsTab';
 import { CampaignsTab } from './CampaignsTab';
@@ -20,7 +19,6 @@ const TAB_SCREENS = {
 export function DonationsScreen() {
   const { t } = useTranslation();
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('ledger');
-  useDashboardLink(() => setTabName('ledger'));
   const tabs = TAB_NAMES.map(value => ({
     value,
     label: t(`donations.tabs.${value}`),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDashboard } from '../../api/dashboard';
 import { Tabs } from '../../components/ui';
 import { useSession } from '../../session/AuthProvider';
-import { useDashboardLink } from '../../utils/useOpenModule';
+import { useIsFromDashboard } from '../../utils/useOpenModule';
 import { BioTab } from './BioTab';
 import { CountersTab } from './CountersTab';
 import { TestimonialsTab } from './TestimonialsTab';
@@ -21,8 +21,8 @@ export function ImpactScreen() {
   const { t } = useTranslation();
   const { permissions } = useSession().account;
   const pendingCount = useDashboard().data?.pendingTestimonials || undefined;
-  const [tabName, setTabName] = useState<string>();
-  useDashboardLink(() => setTabName('testimonials'));
+  const initialTabName = useIsFromDashboard() ? 'testimonials' : undefined;
+  const [tabName, setTabName] = useState<string | undefined>(initialTabName);
   const tabs = TABS.filter(tab => permissions.includes(tab.permission));
   const currentTab = tabs.find(tab => tab.name === tabName) ?? tabs[0];
   if (!currentTab) {

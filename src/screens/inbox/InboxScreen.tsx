@@ -17,14 +17,12 @@ import {
   SearchField,
   Tabs,
 } from '../../components/ui';
-import { useDashboardLink } from '../../utils/useOpenModule';
 import { useSelection } from '../../utils/useSelection';
 
 export function InboxScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [state, setState] = useState<InquiryState>('open');
-  useDashboardLink(() => setState('open'));
   const [search, setSearch] = useState<string>();
   const inquiries = useInquiries({ state, search });
   const selection = useSelection(

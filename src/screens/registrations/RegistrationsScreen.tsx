@@ -31,13 +31,15 @@ import {
   useColumnCount,
 } from '../../components/ui';
 import { ExportButton } from '../../exports/ExportButton';
-import { useDashboardLink } from '../../utils/useOpenModule';
+import { useIsFromDashboard } from '../../utils/useOpenModule';
 
 export function RegistrationsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [status, setStatus] = useState<RegistrationStatus>();
-  useDashboardLink(() => setStatus('new'));
+  const initialStatus = useIsFromDashboard() ? 'new' : undefined;
+  const [status, setStatus] = useState<RegistrationStatus | undefined>(
+    initialStatus,
+  );
   const [programme, setProgramme] = useState<Programme>();
   const [sessionLabel, setSessionLabel] = useState<string>();
   const [search, setSearch] = useState<string>();

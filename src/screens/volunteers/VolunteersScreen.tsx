@@ -29,13 +29,11 @@ import {
   VolunteerRow,
 } from '../../components/volunteers/VolunteerItems';
 import { ExportButton } from '../../exports/ExportButton';
-import { useDashboardLink } from '../../utils/useOpenModule';
 
 export function VolunteersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [status, setStatus] = useState<VolunteerStatus>('pending');
-  useDashboardLink(() => setStatus('pending'));
   const [area, setArea] = useState<VolunteerArea>();
   const [search, setSearch] = useState<string>();
   const [rejecting, setRejecting] = useState<VolunteerRead | null>(null);
