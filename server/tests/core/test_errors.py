@@ -10,8 +10,18 @@ from dev.database import build_database_url
 from nyas.app import create_app
 from tests.support.api import get_error, get_field_errors, get_json
 from tests.support.donations import build_donation, create_donation
+from tests.support.operations import fetch_rows
 
 JSON_HEADERS = {"Content-Type": "application/json"}
+
+SELECT_OPEN_TRANSACTIONS = """
+    SELECT query FROM pg_stat_activity
+    WHERE datname = current_database() AND state = 'idle in transaction'
+"""
+
+
+def fail_commit(connection):
+    raise RuntimeError("commit failed")
 
 
 async def test_unknown_path_has_the_error_shape(anonymous):
@@ -53,14 +63,19 @@ async def test_text_that_cannot_be_stored_is_refused_at_its_field(admin, title):
 
 
 async def test_failed_commit_is_not_answered_as_success(admin, context):
-    def fail_commit(connection):
-        raise RuntimeError("commit failed")
-
     event.listen(context.engine.sync_engine, "commit", fail_commit, once=True)
 
     response = await admin.post("/donations", json=build_donation())
 
     assert get_error(response) == (500, "internal_error")
+
+
+async def test_failed_commit_leaves_no_transaction_open(admin, context):
+    event.listen(context.engine.sync_engine, "commit", fail_commit, once=True)
+
+    await admin.post("/donations", json=build_donation())
+
+    assert await fetch_rows(context.settings.database_url, SELECT_OPEN_TRANSACTIONS) == []
 
 
 async def test_unreachable_database_answers_503(settings):

@@ -21,10 +21,10 @@ class AppContext:
         self.adapters = adapters
         self.storage = FileStorage(settings.media_directory)
         self.engine = create_engine(settings.database_url)
-        self._session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
+        self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
 
     def begin_transaction(self) -> AbstractAsyncContextManager[AsyncSession]:
-        return self._session_factory.begin()
+        return self.session_factory.begin()
 
     def get_now(self) -> datetime:
         """Return the current time in the trust's zone, so that `.date()` is the trust's today."""
@@ -41,7 +41,10 @@ async def get_now(connection: HTTPConnection) -> datetime:
 
 
 async def open_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
-    async with (await get_context(connection)).begin_transaction() as session:
+    session = (await get_context(connection)).session_factory()
+    # The end of this block releases the connection. Closing the session too would only empty it,
+    # in a task of its own that delays the response.
+    async with session.begin():
         yield session
 
 

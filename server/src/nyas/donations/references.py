@@ -1,28 +1,34 @@
 """Reads the campaign and locks the chosen donor that a write names, in one round trip."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, fields
 from typing import Any
 from uuid import UUID
 
 from fastapi import Response
 from sqlalchemy import Row, bindparam, literal_column, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from nyas.campaigns.models import Campaign
+from nyas.core.database import execute_statement
 from nyas.core.errors import InvalidInputError
 from nyas.core.idempotency import IS_CLAIMED, accept_replay, build_claim
 from nyas.donations.errors import CampaignClosedError
 from nyas.donations.schemas import DonationCreate
+from nyas.donors.matching import DonorRow
 from nyas.donors.models import Donor
 
-LOCK_DONOR = select(Donor).where(Donor.id == bindparam("donor_id")).with_for_update(key_share=True)
-LockedDonor = aliased(Donor, LOCK_DONOR.subquery(), name="donor")
+DONOR_COLUMNS = [field.name for field in fields(DonorRow)]
+LOCKED_DONOR = (
+    select(*(getattr(Donor, name) for name in DONOR_COLUMNS))
+    .where(Donor.id == bindparam("donor_id"))
+    .with_for_update(key_share=True)
+    .subquery()
+)
 # Always one row, with nulls for a record that does not exist.
 SELECT_REFERENCES = (
-    select(LockedDonor, Campaign.title, Campaign.active)
+    select(LOCKED_DONOR, Campaign.title, Campaign.active)
     .select_from(select(literal_column("1")).subquery())
-    .outerjoin(LockedDonor, true())
+    .outerjoin(LOCKED_DONOR, true())
     .outerjoin(Campaign, Campaign.id == bindparam("campaign_id"))
 )
 CLAIM_AND_SELECT_REFERENCES = SELECT_REFERENCES.add_columns(IS_CLAIMED.label("is_claimed"))
@@ -34,13 +40,14 @@ class References:
     campaign_id: UUID | None
     row: Row[*tuple[Any, ...]]
 
-    def get_chosen_donor(self) -> Donor | None:
+    def get_chosen_donor(self) -> DonorRow | None:
         """Refuse a `donor_id` that names no donor."""
-        donor: Donor | None = self.row.donor
-        if self.donor_id is not None and donor is None:
+        if self.donor_id is None:
+            return None
+        if self.row.id is None:
             message = f"No donor has id {self.donor_id}"
             raise InvalidInputError(message, fields={"donorId": "not_found"})
-        return donor
+        return DonorRow(**{name: getattr(self.row, name) for name in DONOR_COLUMNS})
 
     def check_campaign(self) -> str | None:
         """Refuse a missing or closed campaign, and return the title of an open one."""
@@ -59,7 +66,8 @@ async def load_references(
     session: AsyncSession, *, donor_id: UUID | None, campaign_id: UUID | None
 ) -> References:
     ids = {"donor_id": donor_id, "campaign_id": campaign_id}
-    return References(donor_id, campaign_id, (await session.execute(SELECT_REFERENCES, ids)).one())
+    row = (await execute_statement(session, SELECT_REFERENCES, ids)).one()
+    return References(donor_id, campaign_id, row)
 
 
 async def claim_and_load_references(
@@ -67,7 +75,7 @@ async def claim_and_load_references(
 ) -> References | None:
     """Do `claim_create` in the same round trip, and return None for a replay."""
     parameters = {"donor_id": body.donor_id, "campaign_id": body.campaign_id, **build_claim(body)}
-    row = (await session.execute(CLAIM_AND_SELECT_REFERENCES, parameters)).one()
+    row = (await execute_statement(session, CLAIM_AND_SELECT_REFERENCES, parameters)).one()
     if not row.is_claimed:
         await accept_replay(session, body, response)
         return None

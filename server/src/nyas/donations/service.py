@@ -28,7 +28,7 @@ from nyas.donations.schemas import (
     DonationUpdate,
     DonorFields,
 )
-from nyas.donors.matching import DonorDetails, resolve_donor
+from nyas.donors.matching import DonorDetails, DonorRow, resolve_donor
 from nyas.donors.models import Donor
 from nyas.receipts.issuing import stamp_receipt_void
 
@@ -196,7 +196,7 @@ async def record_change(
 async def _insert_donation(
     session: AsyncSession,
     body: DonationCreate,
-    donor: Donor | None,
+    donor: Donor | DonorRow | None,
     actor: Actor,
     now: datetime,
     replaces_id: UUID | None = None,
@@ -276,7 +276,7 @@ async def _resolve_donor(
     is_donation_box: bool,
     actor: Actor,
     now: datetime,
-) -> Donor | None:
+) -> Donor | DonorRow | None:
     has_donor = body.donor_id is not None or body.donor_name is not None
     if is_donation_box and has_donor:
         message = "A donation with isDonationBox takes no donorId or donorName"

@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas.core.audit import apply_audited_changes
-from nyas.core.database import acquire_lock
+from nyas.core.database import acquire_lock, get_record
 from nyas.donors.errors import DonorTaxIdConflictError
 from nyas.donors.models import Donor, TaxIdType
 
@@ -22,6 +22,13 @@ class DonorDetails:
     tax_id: str | None = None
     tax_id_type: TaxIdType | None = None
     is_foreign_source: bool = False
+
+
+@dataclass(frozen=True, kw_only=True)
+class DonorRow(DonorDetails):
+    """A stored donor, read as plain columns."""
+
+    id: UUID
 
 
 def get_details(donor: Donor) -> DonorDetails:
@@ -61,15 +68,19 @@ def fill_missing_details(
 async def resolve_donor(
     session: AsyncSession,
     *,
-    chosen_donor: Donor | None,
+    chosen_donor: DonorRow | None,
     details: DonorDetails,
     actor_id: UUID,
     now: datetime,
-) -> Donor:
+) -> Donor | DonorRow:
     """Return `chosen_donor`, which is locked, else lock a match of `details`, else create one."""
-    if chosen_donor is not None:
+    if chosen_donor is None:
+        donor = await _lock_matching_donor(session, details)
+    else:
         await _check_tax_id(session, chosen_donor, details)
-    donor = chosen_donor or await _lock_matching_donor(session, details)
+        if not get_missing_details(chosen_donor, details):
+            return chosen_donor
+        donor = await get_record(session, Donor, chosen_donor.id)
     if donor is None:
         donor = Donor(created_at=now, **asdict(details))
         session.add(donor)
@@ -79,7 +90,7 @@ async def resolve_donor(
     return donor
 
 
-async def _check_tax_id(session: AsyncSession, donor: Donor, details: DonorDetails) -> None:
+async def _check_tax_id(session: AsyncSession, donor: DonorRow, details: DonorDetails) -> None:
     if details.tax_id in (None, donor.tax_id):
         return
     if donor.tax_id or await session.scalar(select(Donor.id).where(Donor.tax_id == details.tax_id)):
