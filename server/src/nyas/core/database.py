@@ -90,6 +90,8 @@ def create_engine(database_url: str) -> AsyncEngine:
         pool_size=10,
         max_overflow=0,
         pool_timeout=10,
+        # The most recently used connection has its statements prepared and its caches filled.
+        pool_use_lifo=True,
         hide_parameters=True,
     )
 
