@@ -41,11 +41,17 @@ async def get_now(connection: HTTPConnection) -> datetime:
 
 
 async def open_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    """Commit or roll back, which releases the connection.
+
+    `begin_transaction` also begins and closes the session, in tasks that would delay the response.
+    """
     session = (await get_context(connection)).session_factory()
-    # The end of this block releases the connection. Closing the session too would only empty it,
-    # in a task of its own that delays the response.
-    async with session.begin():
+    try:
         yield session
+        await session.commit()
+    except BaseException:
+        await session.rollback()
+        raise
 
 
 Context = Annotated[AppContext, Depends(get_context)]

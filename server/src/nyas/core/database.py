@@ -21,7 +21,7 @@ from sqlalchemy import (
     select,
 )
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
-from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+from sqlalchemy.orm import DeclarativeBase, Mapped, Session, mapped_column
 
 from nyas.core.errors import DatabaseUnavailableError, NotFoundError
 
@@ -111,10 +111,13 @@ async def execute_statement(
     session: AsyncSession, statement: Executable, parameters: Mapping[str, object] | None = None
 ) -> CursorResult[*tuple[Any, ...]]:
     """Like `session.execute` for a statement of plain columns, without the cost of ORM loading."""
-    if session.new or session.dirty or session.deleted:
-        await session.flush()
+
+    def flush_and_execute(sync_session: Session) -> CursorResult[*tuple[Any, ...]]:
+        sync_session.flush()
+        return sync_session.connection().execute(statement, parameters)
+
     # One switch into SQLAlchemy's synchronous core; `await session.connection()` would add another.
-    return await session.run_sync(lambda sync: sync.connection().execute(statement, parameters))
+    return await session.run_sync(flush_and_execute)
 
 
 async def acquire_lock(session: AsyncSession, name: str) -> None:

@@ -4,31 +4,17 @@ Recording a donation is the counter's hot path, and a session flush takes a quar
 """
 
 from collections.abc import Mapping
+from functools import cache
 from uuid import uuid4
 
-from sqlalchemy import CTE, bindparam, insert
+from sqlalchemy import CTE, BindParameter, bindparam, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from nyas.core.audit import AuditEntry, serialize_values
-from nyas.core.database import Base, execute_statement
+from nyas.core.database import AnySelect, Base, execute_statement
 from nyas.core.live_events import NOTIFY, LiveEvent
 from nyas.core.permissions import Permission
 from nyas.donations.models import Donation
-
-
-def _build_insert(model: type[Base], prefix: str) -> CTE:
-    """Bind each column to the parameter `prefix`_`column`, which defaults to null."""
-    values = {
-        column.name: bindparam(f"{prefix}_{column.name}", None, type_=column.type)
-        for column in model.__table__.columns
-        if column.identity is None
-    }
-    return insert(model).values(values).cte(f"new_{prefix}")
-
-
-INSERT_AND_NOTIFY = NOTIFY.add_cte(
-    _build_insert(Donation, "donation"), _build_insert(AuditEntry, "audit")
-)
 
 
 async def insert_audited_donation(
@@ -55,4 +41,21 @@ async def insert_audited_donation(
         **{f"audit_{name}": value for name, value in audit_columns.items()},
         "payload": event.model_dump_json(),
     }
-    await execute_statement(session, INSERT_AND_NOTIFY, parameters)
+    statement = _build_statement(tuple(columns), tuple(audit_columns))
+    await execute_statement(session, statement, parameters)
+
+
+@cache
+def _build_statement(donation_names: tuple[str, ...], audit_names: tuple[str, ...]) -> AnySelect:
+    return NOTIFY.add_cte(
+        _build_insert(Donation, "donation", donation_names),
+        _build_insert(AuditEntry, "audit", audit_names),
+    )
+
+
+def _build_insert(model: type[Base], prefix: str, column_names: tuple[str, ...]) -> CTE:
+    """Bind each named column to the parameter `prefix`_`name`."""
+    values: dict[str, BindParameter[object]] = {
+        name: bindparam(f"{prefix}_{name}") for name in column_names
+    }
+    return insert(model).values(values).cte(f"new_{prefix}")
