@@ -123,6 +123,14 @@ async def test_known_paper_number_with_a_corrected_name_is_a_conflict(admin):
     assert get_issues(result["errors"]) == [(2, "paper_number_conflict")]
 
 
+async def test_known_paper_number_on_another_day_of_the_tax_year_is_a_conflict(admin):
+    await import_donation(admin, date="2026-12-31", number="R-11")
+
+    result = await import_rows(admin, [build_row(number="R-11")])
+
+    assert get_issues(result["errors"]) == [(2, "paper_number_conflict")]
+
+
 async def test_paper_number_of_another_tax_year_is_no_conflict(admin):
     await import_donation(admin, date="2026-03-31", number="1")
 
