@@ -28,7 +28,7 @@ from nyas.core.errors import DatabaseUnavailableError, NotFoundError
 CONNECT_TIMEOUT_SECONDS = 5
 CONNECTION_SETTINGS = {
     "jit": "off",
-    # Every search reads a trigram index's whole pending list. The default of 4 MB adds up to 30 ms.
+    # Every search reads a trigram index's whole pending list, which by default grows to 4 MB.
     "gin_pending_list_limit": "64kB",
     # Releases the locks of a machine that vanished mid-transaction after a minute, not two hours.
     "tcp_keepalives_idle": "30",
